@@ -1,0 +1,18 @@
+import type { PinnedFields } from './draft';
+
+/** Settings belong to one phone and are never synced. */
+export interface Settings {
+  /** Identifies this installation to sync. A restore or a reinstall replaces it. */
+  deviceId: string;
+  isOnboarded: boolean;
+  appLockOn: boolean;
+  syncOn: boolean;
+  /** Local time as "HH:mm". */
+  dailyReviewTime: string;
+  captureCount: number;
+  lastBackupAt: number | null;
+  /** The visit last started or captured into. `getActiveVisit` decides whether it still applies. */
+  activeVisitId: string | null;
+  activeVisitUsedAt: number | null;
+  pinnedFields: PinnedFields | null;
+}

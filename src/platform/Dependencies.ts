@@ -1,0 +1,33 @@
+import type { ComponentType } from 'react';
+
+import type { AppLifecycle } from './AppLifecycle';
+import type { Clock } from './Clock';
+import type { DatePickerProps } from './DatePicker';
+import type { FileStore } from './FileStore';
+import type { Haptics } from './Haptics';
+import type { Locale } from './Locale';
+import type { Network } from './Network';
+import type { Permissions } from './Permissions';
+import type { SecureStore } from './SecureStore';
+import type { ShareSheet } from './ShareSheet';
+import type { SqlExecutor } from './SqlExecutor';
+
+/** Everything that touches the device. An entry point builds it and hands it to `<App>`. */
+export interface Dependencies {
+  appLifecycle: AppLifecycle;
+  clock: Clock;
+  /** Returns a new UUID. */
+  createId: () => string;
+  /** The system picker. It is open for as long as it is mounted. */
+  DatePicker: ComponentType<DatePickerProps>;
+  fileStore: FileStore;
+  getLocale: () => Locale;
+  haptics: Haptics;
+  /** Records an error that no screen shows, such as the failure of a background job. */
+  logError: (error: unknown) => void;
+  network: Network;
+  openSqlExecutor: () => Promise<SqlExecutor>;
+  permissions: Permissions;
+  secureStore: SecureStore;
+  shareSheet: ShareSheet;
+}
