@@ -1,0 +1,23 @@
+/** Area keywords that the templates share. */
+export const ROOMS = {
+  roof: 'rooftop, roofing, gutter, guttering, chimney, shingle, slate, skylight, rooflight, flashing',
+  loft: 'attic, roof space, roof void, loft space, attic space',
+  exterior: `outside, external, externally, elevation, facade, frontage, gable, siding, cladding, porch, balcony,
+    veranda, stoop, fire escape, exterior stairs, external stairs, exterior stairway, porch roof`,
+  grounds: `garden, yard, backyard, courtyard, lawn, patio, driveway, footpath, pavement, sidewalk, alley,
+    boundary, fence, fencing, gate, bin store, vacant lot`,
+  parking: 'car park, parking lot, parking bay, parking space, carport',
+  entrance: 'entrance hall, entryway, front door, main door, lobby, foyer, vestibule, reception, mudroom',
+  hallway: 'hall, corridor, passage, passageway',
+  stairs: 'staircase, stairway, stairwell, stair core, landing',
+  kitchen: 'kitchenette, pantry, larder, worktop, countertop, hob, cooktop, oven, dishwasher',
+  bathroom: 'shower room, wet room, washroom, restroom, bath, bathtub',
+  cloakroom: 'wc, downstairs toilet, downstairs loo, powder room, half bath',
+  livingRoom: 'lounge, sitting room, family room, front room, reception room, great room, living area',
+  diningRoom: 'dining area, breakfast room',
+  utilityRoom: 'utility, laundry, laundry room, airing cupboard',
+  office: 'study, meeting room, conference room, boardroom',
+  basement: 'cellar, crawl space, undercroft, lower ground floor',
+  plantRoom: `boiler room, mechanical room, machine room, furnace room, electrical room, switch room, pump room,
+    meter room, comms room, server room`,
+} as const;

@@ -1,0 +1,50 @@
+import { LIST_COLORS } from '../listColors';
+import { splitVocabulary, type TemplateItem } from './defineItems';
+
+function defineStatus(name: string, color: string, vocabulary: string): TemplateItem {
+  return { kind: 'status', name, keywords: splitVocabulary(vocabulary), color, isDone: false };
+}
+
+/** Adjectives ("leaking"), never nouns ("leak"), so that "leak now fixed" and "monitor crack" do not tie. */
+export const OPEN = defineStatus(
+  'Open',
+  LIST_COLORS.amber,
+  `outstanding, incomplete, unfinished, defective, faulty, broken, damaged, missing, loose, cracked, chipped,
+  scratched, scuffed, dented, stained, marked, torn, split, bent, worn, leaking, dripping, blocked, clogged,
+  obstructed, rotten, rotted, rotting, rusted, rusting, rusty, corroded, deteriorated, peeling, flaking,
+  spalling, sagging, leaning, slipped, sticking, binding, uneven, misaligned, exposed, unsecured, unsafe,
+  unguarded, expired, inadequate, poor, failed, not working, not fixed, not fitted, not installed,
+  not closing, not sealed, not wearing, not level, out of plumb, out of order, needs, requires, required,
+  to be, make good, touch up, replace`,
+);
+
+export const IN_PROGRESS = defineStatus(
+  'In progress',
+  LIST_COLORS.blue,
+  `under way, ongoing, work started, being repaired, being replaced, being fixed, being fitted, on order,
+  parts ordered, awaiting parts, booked in`,
+);
+
+export const MONITOR = defineStatus(
+  'Monitor',
+  LIST_COLORS.violet,
+  'keep an eye on, keep under review, to be monitored, needs monitoring, check next visit, advisory, for information',
+);
+
+export const READY_TO_CHECK = defineStatus(
+  'Ready to check',
+  LIST_COLORS.teal,
+  'ready for inspection, ready for sign off, awaiting sign off, awaiting inspection, ready for reinspection',
+);
+
+/** Notes use "fixed", "completed" and "closed" for outstanding work, so only unambiguous phrases appear. */
+export const SIGNED_OFF: TemplateItem = {
+  ...defineStatus(
+    'Signed off',
+    LIST_COLORS.green,
+    `closed out, now fixed, now repaired, now replaced, now resolved, now rectified, now corrected,
+    now complete, now completed, now done, now made good, since been fixed, since been repaired,
+    since been replaced, checked and accepted, corrected on the spot, fixed on the spot, no further action`,
+  ),
+  isDone: true,
+};
