@@ -1,0 +1,22 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+
+import { EmptyState } from './EmptyState';
+
+interface ErrorStateProps {
+  message: string;
+  detail?: string;
+  onRetry: () => void;
+  isDark?: boolean;
+}
+
+export function ErrorState({ onRetry, ...stateProps }: ErrorStateProps): ReactElement {
+  return (
+    <EmptyState
+      {...stateProps}
+      icon={TriangleAlert}
+      tone="critical"
+      action={{ label: 'Try again', onPress: onRetry }}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
+import { use, useId, useLayoutEffect } from 'react';
+import { Keyboard } from 'react-native';
+
+import { omitKey, OverlayContext } from './overlayStore';
+import { SheetPanel, type SheetProps } from './SheetPanel';
+import { useBackButton } from './useBackButton';
+import { useIsScreenFocused } from './useIsScreenFocused';
+
+/**
+ * A bottom sheet that is open for as long as it is mounted, and hidden while its screen is not focused.
+ * Its children render in `SheetProvider`: they get the app's contexts and the screen's navigation.
+ */
+export function Sheet(props: SheetProps): null {
+  const store = use(OverlayContext);
+  const navigation = use(NavigationContext);
+  const route = use(NavigationRouteContext);
+  const isScreenFocused = useIsScreenFocused();
+  const id = useId();
+
+  useBackButton(props.onClose, isScreenFocused);
+
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    return () => store.setState((state) => ({ sheets: omitKey(state.sheets, id) }));
+  }, [store, id]);
+
+  useLayoutEffect(() => {
+    const content = (
+      <NavigationContext value={navigation}>
+        <NavigationRouteContext value={route}>
+          <SheetPanel {...props} />
+        </NavigationRouteContext>
+      </NavigationContext>
+    );
+    store.setState((state) => ({ sheets: new Map(state.sheets).set(id, { content, isScreenFocused }) }));
+  });
+
+  return null;
+}
