@@ -8,6 +8,7 @@ import type { Haptics } from './Haptics';
 import type { Locale } from './Locale';
 import type { Network } from './Network';
 import type { Permissions } from './Permissions';
+import type { Printer } from './Printer';
 import type { SecureStore } from './SecureStore';
 import type { ShareSheet } from './ShareSheet';
 import type { SqlExecutor } from './SqlExecutor';
@@ -28,6 +29,7 @@ export interface Dependencies {
   network: Network;
   openSqlExecutor: () => Promise<SqlExecutor>;
   permissions: Permissions;
+  printer: Printer;
   secureStore: SecureStore;
   shareSheet: ShareSheet;
 }

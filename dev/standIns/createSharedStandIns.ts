@@ -1,0 +1,37 @@
+import type { PermissionStatus } from '../../src/platform/Permissions';
+import { createStandInAppLifecycle } from './appLifecycle';
+import { createStandInClock } from './clock';
+import { createStandInDisk } from './disk';
+import { createStandInHaptics } from './haptics';
+import type { KeyValueStorage } from './keyValueStorage';
+import { createStandInNetwork } from './network';
+import { createStandInPermissions } from './permissions';
+import { createStandInSecureStore } from './secureStore';
+
+interface SharedStandInOptions {
+  getBaseTime: () => number;
+  initialPermissionStatus: PermissionStatus;
+  storage: KeyValueStorage;
+}
+
+/** The stand-ins that both the preview and Node use. None imports React Native or a Node module. */
+export function createSharedStandIns({
+  getBaseTime,
+  initialPermissionStatus,
+  storage,
+}: SharedStandInOptions) {
+  const clock = createStandInClock(getBaseTime);
+  const network = createStandInNetwork();
+  const permissions = createStandInPermissions(storage, initialPermissionStatus);
+  return {
+    appLifecycle: createStandInAppLifecycle(),
+    clock,
+    disk: createStandInDisk(),
+    haptics: createStandInHaptics(),
+    network,
+    permissions,
+    secureStore: createStandInSecureStore(storage),
+  };
+}
+
+export type SharedStandIns = ReturnType<typeof createSharedStandIns>;

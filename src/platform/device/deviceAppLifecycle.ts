@@ -1,0 +1,20 @@
+import { AppState, type AppStateStatus } from 'react-native';
+
+import type { AppLifecycle, LifecycleState } from '../AppLifecycle';
+
+/** iOS also reports `unknown` during launch, and `extension`. */
+function toLifecycleState(status: AppStateStatus): LifecycleState {
+  return status === 'active' || status === 'background' ? status : 'inactive';
+}
+
+export const deviceAppLifecycle: AppLifecycle = {
+  getState: () => toLifecycleState(AppState.currentState),
+  subscribe(listener) {
+    const subscription = AppState.addEventListener('change', (status) => {
+      listener(toLifecycleState(status));
+    });
+    return () => {
+      subscription.remove();
+    };
+  },
+};
