@@ -1,0 +1,19 @@
+import type { Connection } from '../db/Database';
+import { getLiveRecord } from '../db/queries/records';
+import { AppError } from '../domain/errors';
+import type { RecordsByEntity } from '../domain/records';
+
+/** Returns the live record, or throws an `AppError` with the code `recordDeleted`. */
+export async function requireRecord<Name extends 'visit' | 'finding' | 'photo'>(
+  connection: Connection,
+  entity: Name,
+  id: string,
+): Promise<RecordsByEntity[Name]> {
+  const record = await getLiveRecord(connection, entity, id);
+  if (record === null) {
+    throw new AppError('recordDeleted', `No live ${entity} has id "${id}"`, {
+      userMessage: `This ${entity} has been deleted.`,
+    });
+  }
+  return record;
+}

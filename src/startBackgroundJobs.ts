@@ -1,0 +1,11 @@
+import { startBackgroundJob, type BackgroundJob } from './services/background/BackgroundJob';
+import type { ServiceContext } from './services/ServiceContext';
+
+/** Starts every background job. Returns the function that stops them and resolves once they have ended. */
+export function startBackgroundJobs(context: ServiceContext): () => Promise<void> {
+  const jobs: BackgroundJob[] = [];
+  const runningJobs = jobs.map((job) => startBackgroundJob(context, job));
+  return async () => {
+    await Promise.all(runningJobs.map((job) => job.stop()));
+  };
+}
