@@ -26,7 +26,7 @@ export const FABRIC = {
     doorknob, door closer, doorstop, strike plate, ironmongery, letterbox, letter plate, peephole, viewer,
     weatherstrip, draught excluder, door glass, screen door, patio door, garage door, porch door`,
   stairs: `stair, staircase, step, tread, riser, stringer, nosing, handrail, guardrail, railing, banister,
-    balustrade, baluster, spindle, newel, picket, ramp, hand rail, top rail, bottom rail, stair rail`,
+    balustrade, baluster, spindle, newel, picket, ramp, top rail, bottom rail, stair rail`,
   decks: `porch, deck, decking, deck board, deck joist, ledger, balcony, veranda, stoop, porch column, porch beam,
     porch joist, porch floor, porch ceiling`,
   joinery: `skirting, skirting board, baseboard, architrave, casing, trim, moulding, molding, dado, panelling,
