@@ -20,7 +20,7 @@ const SIGNS = `sign, notice, placard, address, house number, door number, owners
 export const GENERAL_BUILDING: ListTemplate = {
   id: 'general-building',
   name: 'General Building',
-  description: 'Condition surveys and maintenance visits, from roof to basement.',
+  description: 'Roof, walls, services and grounds',
   items: [
     ...defineItems('area', {
       Roof: ROOMS.roof,

@@ -38,7 +38,7 @@ const HAZARDS = {
 export const SAFETY_WALK: ListTemplate = {
   id: 'safety-walk',
   name: 'Safety Walk',
-  description: 'Hazards and unsafe work on building sites and in workplaces.',
+  description: 'Hazards, access and housekeeping',
   items: [
     ...defineItems('area', {
       Entrance: [ROOMS.entrance, 'main gate, site gate, turnstile, gatehouse'],

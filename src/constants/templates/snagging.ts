@@ -7,7 +7,7 @@ import { IN_PROGRESS, OPEN, READY_TO_CHECK, SIGNED_OFF } from './statuses';
 export const SNAGGING: ListTemplate = {
   id: 'snagging',
   name: 'Snagging',
-  description: 'Punch lists for new and refurbished homes, room by room.',
+  description: 'Room by room, trade by trade',
   items: [
     ...defineItems('area', {
       Hallway: [ROOMS.hallway, ROOMS.entrance],

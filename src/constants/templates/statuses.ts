@@ -1,4 +1,4 @@
-import { LIST_COLORS } from '../listColors';
+import { listItemColors } from '../theme';
 import { splitVocabulary, type TemplateItem } from './defineItems';
 
 function defineStatus(name: string, color: string, vocabulary: string): TemplateItem {
@@ -8,7 +8,7 @@ function defineStatus(name: string, color: string, vocabulary: string): Template
 /** Adjectives ("leaking"), never nouns ("leak"), so that "leak now fixed" and "monitor crack" do not tie. */
 export const OPEN = defineStatus(
   'Open',
-  LIST_COLORS.amber,
+  listItemColors.amber,
   `outstanding, incomplete, unfinished, defective, faulty, broken, damaged, missing, loose, cracked, chipped,
   scratched, scuffed, dented, stained, marked, torn, split, bent, worn, leaking, dripping, blocked, clogged,
   obstructed, rotten, rotted, rotting, rusted, rusting, rusty, corroded, deteriorated, peeling, flaking,
@@ -20,20 +20,20 @@ export const OPEN = defineStatus(
 
 export const IN_PROGRESS = defineStatus(
   'In progress',
-  LIST_COLORS.blue,
+  listItemColors.blue,
   `under way, ongoing, work started, being repaired, being replaced, being fixed, being fitted, on order,
   parts ordered, awaiting parts, booked in`,
 );
 
 export const MONITOR = defineStatus(
   'Monitor',
-  LIST_COLORS.violet,
+  listItemColors.purple,
   'keep an eye on, keep under review, to be monitored, needs monitoring, check next visit, advisory, for information',
 );
 
 export const READY_TO_CHECK = defineStatus(
   'Ready to check',
-  LIST_COLORS.teal,
+  listItemColors.teal,
   'ready for inspection, ready for sign off, awaiting sign off, awaiting inspection, ready for reinspection',
 );
 
@@ -41,7 +41,7 @@ export const READY_TO_CHECK = defineStatus(
 export const SIGNED_OFF: TemplateItem = {
   ...defineStatus(
     'Signed off',
-    LIST_COLORS.green,
+    listItemColors.green,
     `closed out, now fixed, now repaired, now replaced, now resolved, now rectified, now corrected,
     now complete, now completed, now done, now made good, since been fixed, since been repaired,
     since been replaced, checked and accepted, corrected on the spot, fixed on the spot, no further action`,
