@@ -4,7 +4,7 @@ import { AppError } from '../domain/errors';
 import type { RecordsByEntity } from '../domain/records';
 
 /** Returns the live record, or throws an `AppError` with the code `recordDeleted`. */
-export async function requireRecord<Name extends 'visit' | 'finding' | 'photo'>(
+export async function requireRecord<Name extends 'visit' | 'finding' | 'photo' | 'listItem'>(
   connection: Connection,
   entity: Name,
   id: string,
@@ -12,7 +12,7 @@ export async function requireRecord<Name extends 'visit' | 'finding' | 'photo'>(
   const record = await getLiveRecord(connection, entity, id);
   if (record === null) {
     throw new AppError('recordDeleted', `No live ${entity} has id "${id}"`, {
-      userMessage: `This ${entity} has been deleted.`,
+      userMessage: `This ${entity === 'listItem' ? 'item' : entity} has been deleted.`,
     });
   }
   return record;

@@ -39,6 +39,12 @@ export function deleteListItem(context: ServiceContext, id: string): Promise<voi
     await clearFindingFields(connection, item);
     await clearPin(connection, item);
     const resultIds = await getResultIdsWithPreviousStatus(connection, id);
-    await updateRecords(connection, 'reinspectionResult', resultIds, { previousStatusId: null }, AUTOMATIC_WRITE);
+    await updateRecords(
+      connection,
+      'reinspectionResult',
+      resultIds,
+      { previousStatusId: null },
+      AUTOMATIC_WRITE,
+    );
   });
 }

@@ -38,7 +38,11 @@ function buildListItem(context: ServiceContext, kind: ListKind, item: NewListIte
 }
 
 /** Adds an item at the end of its list. A name that the list already has is refused. */
-export function createListItem(context: ServiceContext, kind: ListKind, item: NewListItem): Promise<ListItem> {
+export function createListItem(
+  context: ServiceContext,
+  kind: ListKind,
+  item: NewListItem,
+): Promise<ListItem> {
   return context.database.write(async (connection) => {
     const siblings = await getSiblings(connection, kind);
     const record = buildListItem(context, kind, item, getNextOrder(siblings));
