@@ -1,8 +1,17 @@
+import type { QueryClient } from '@tanstack/react-query';
+
 import { startBackgroundJob, type BackgroundJob } from './services/background/BackgroundJob';
 import type { ServiceContext } from './services/ServiceContext';
+import type { Stores } from './store/Stores';
+
+interface JobEnvironment {
+  context: ServiceContext;
+  stores: Stores;
+  queryClient: QueryClient;
+}
 
 /** Starts every background job. Returns the function that stops them and resolves once they have ended. */
-export function startBackgroundJobs(context: ServiceContext): () => Promise<void> {
+export function startBackgroundJobs({ context }: JobEnvironment): () => Promise<void> {
   const jobs: BackgroundJob[] = [];
   const runningJobs = jobs.map((job) => startBackgroundJob(context, job));
   return async () => {
