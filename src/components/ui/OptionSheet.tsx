@@ -5,6 +5,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { sizes, spacing } from '../../constants/theme';
+import { foldText } from '../../domain/foldText';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Checkbox } from './Checkbox';
@@ -37,14 +38,6 @@ interface OptionSheetProps<Value> {
   emptyMessage?: string;
   /** Replaces the "Done" button of a multiple choice. */
   footer?: ReactNode;
-}
-
-function foldText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .trim()
-    .toLowerCase();
 }
 
 export function OptionSheet<Value extends string | null>({

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, contentColumn } from '../../constants/theme';
-import { useIsScreenFocused } from './useIsScreenFocused';
+import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
 
 const BACKGROUNDS = { light: colors.page, dark: colors.darkPage, brand: colors.brand };
 

@@ -2,10 +2,10 @@ import { NavigationContext, NavigationRouteContext } from '@react-navigation/nat
 import { use, useId, useLayoutEffect } from 'react';
 import { Keyboard } from 'react-native';
 
+import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
 import { omitKey, OverlayContext } from './overlayStore';
 import { SheetPanel, type SheetProps } from './SheetPanel';
 import { useBackButton } from './useBackButton';
-import { useIsScreenFocused } from './useIsScreenFocused';
 
 /**
  * A bottom sheet that is open for as long as it is mounted, and hidden while its screen is not focused.

@@ -1,0 +1,35 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { QueryBoundary } from '../components/ui/QueryBoundary';
+import { colors } from '../constants/theme';
+import { useSettings } from '../hooks/useSettings';
+import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import type { RootStackParamList } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const NAVIGATION_THEME: Theme = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: colors.brand, background: colors.page },
+};
+
+export function RootNavigator(): ReactElement {
+  const settingsQuery = useSettings();
+  const animation = useReducedMotion() ? 'fade' : 'default';
+  return (
+    <QueryBoundary query={settingsQuery}>
+      {(settings) => (
+        <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
+          <Stack.Navigator initialRouteName={settings.isOnboarded ? 'Tabs' : 'Onboarding'} screenOptions={{ headerShown: false, animation }}>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+          </Stack.Navigator>
+        </NavigationContainer>
+      )}
+    </QueryBoundary>
+  );
+}
