@@ -24,7 +24,10 @@ export function RootNavigator(): ReactElement {
     <QueryBoundary query={settingsQuery}>
       {(settings) => (
         <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
-          <Stack.Navigator initialRouteName={settings.isOnboarded ? 'Tabs' : 'Onboarding'} screenOptions={{ headerShown: false, animation }}>
+          <Stack.Navigator
+            initialRouteName={settings.isOnboarded ? 'Tabs' : 'Onboarding'}
+            screenOptions={{ headerShown: false, animation }}
+          >
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="Onboarding" component={OnboardingScreen} />
           </Stack.Navigator>

@@ -35,7 +35,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     }
 
     return (
-      <AppPressable role="tab" label={badgeCount > 0 ? `${name}, ${badgeCount} to review` : name} aria-selected={isFocused} onPress={handlePress} style={styles.tab}>
+      <AppPressable
+        role="tab"
+        label={badgeCount > 0 ? `${name}, ${badgeCount} to review` : name}
+        aria-selected={isFocused}
+        onPress={handlePress}
+        style={styles.tab}
+      >
         <View>
           <Icon icon={TAB_ICONS[name]} color={color} />
           {badgeCount > 0 && (
@@ -48,7 +54,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             </View>
           )}
         </View>
-        <AppText variant="tab" color={color} numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_SCALE} style={isFocused && styles.focusedLabel}>
+        <AppText
+          variant="tab"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_LABEL_SCALE}
+          style={isFocused && styles.focusedLabel}
+        >
           {name}
         </AppText>
       </AppPressable>
@@ -60,11 +72,22 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       <View role="tablist" style={styles.tabs}>
         {renderTab('Visits')}
         {renderTab('Inbox', inboxCount)}
-        <AppPressable role="tab" label="Capture" aria-selected={false} onPress={() => navigation.navigate('Capture')} style={[styles.tab, styles.raisedTab]}>
+        <AppPressable
+          role="tab"
+          label="Capture"
+          aria-selected={false}
+          onPress={() => navigation.navigate('Capture')}
+          style={[styles.tab, styles.raisedTab]}
+        >
           <View style={styles.captureCircle}>
             <Icon icon={Camera} color="onDark" size={26} />
           </View>
-          <AppText variant="tab" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+          <AppText
+            variant="tab"
+            color="textSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_LABEL_SCALE}
+          >
             Capture
           </AppText>
         </AppPressable>
@@ -83,5 +106,11 @@ const styles = StyleSheet.create({
   focusedLabel: { fontFamily: fontFamilies.bold },
   captureCircle: { padding: 15, borderRadius: radii.pill, backgroundColor: colors.brand },
   badgeAnchor: { position: 'absolute', top: -4, start: 16, width: 40, alignItems: 'flex-start' },
-  badge: { alignItems: 'center', minWidth: 18, paddingHorizontal: spacing.xs, borderRadius: radii.pill, backgroundColor: colors.critical },
+  badge: {
+    alignItems: 'center',
+    minWidth: 18,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.critical,
+  },
 });

@@ -7,8 +7,6 @@ import type { ListKind } from '../domain/records';
 export type TabParamList = {
   Visits: undefined;
   Inbox: undefined;
-  /** Never focused: pressing it opens `Capture` above the tab bar. */
-  CaptureTab: undefined;
   Reports: undefined;
   Settings: undefined;
 };

@@ -20,7 +20,14 @@ export function ToastCard({ toast, onDismiss }: { toast: Toast; onDismiss: () =>
   }, [offset]);
 
   return (
-    <Animated.View role="status" style={[styles.card, { backgroundColor: colors[background], borderColor: colors[foreground] }, slideStyle]}>
+    <Animated.View
+      role="status"
+      style={[
+        styles.card,
+        { backgroundColor: colors[background], borderColor: colors[foreground] },
+        slideStyle,
+      ]}
+    >
       <Icon icon={icon} color={foreground} size={sizes.iconSmall} />
       <AppText style={styles.message}>{toast.message}</AppText>
       {action && (

@@ -36,7 +36,12 @@ export function ToastHost(): ReactElement | null {
     ? { top: insets.top + spacing.sm }
     : { bottom: Math.max(bottomBarHeight, insets.bottom) + spacing.lg };
   return (
-    <KeyboardStickyView enabled={!hasOpenSheet} offset={{ opened: insets.bottom }} pointerEvents="box-none" style={[styles.host, position]}>
+    <KeyboardStickyView
+      enabled={!hasOpenSheet}
+      offset={{ opened: insets.bottom }}
+      pointerEvents="box-none"
+      style={[styles.host, position]}
+    >
       <View style={styles.column}>
         <ToastCard key={visibleToast.id} toast={visibleToast} onDismiss={dismissToast} />
       </View>

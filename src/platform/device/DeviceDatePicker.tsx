@@ -15,7 +15,12 @@ export function DeviceDatePicker(props: DatePickerProps): ReactElement {
 function SheetDatePicker({ mode, title, value, onConfirm, onCancel }: DatePickerProps): ReactElement {
   const [date, setDate] = useState(() => new Date(value));
   return (
-    <Sheet title={title} layout="rows" onClose={onCancel} footer={<Button label="Done" onPress={() => onConfirm(date.getTime())} />}>
+    <Sheet
+      title={title}
+      layout="rows"
+      onClose={onCancel}
+      footer={<Button label="Done" onPress={() => onConfirm(date.getTime())} />}
+    >
       <DateTimePicker
         mode={mode}
         // The inline calendar's time field opens a native popover, which App Lock cannot hide.

@@ -21,11 +21,20 @@ interface OnboardingLayoutProps {
   children: ReactNode;
 }
 
-export function OnboardingLayout({ stepNumber, title, introduction, onBack, actions, children }: OnboardingLayoutProps): ReactElement {
+export function OnboardingLayout({
+  stepNumber,
+  title,
+  introduction,
+  onBack,
+  actions,
+  children,
+}: OnboardingLayoutProps): ReactElement {
   return (
     <Screen footer={<Footer>{actions}</Footer>}>
       <View style={styles.header}>
-        {onBack && <IconButton icon={ChevronLeft} label="Back" isDirectional onPress={onBack} style={styles.back} />}
+        {onBack && (
+          <IconButton icon={ChevronLeft} label="Back" isDirectional onPress={onBack} style={styles.back} />
+        )}
         <View style={styles.progress}>
           <ProgressBar label={`Step ${stepNumber} of ${STEP_COUNT}`} fraction={stepNumber / STEP_COUNT} />
         </View>
@@ -44,7 +53,12 @@ export function OnboardingLayout({ stepNumber, title, introduction, onBack, acti
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.lg,
+  },
   back: { marginStart: -spacing.md },
   progress: { flex: 1 },
   body: { paddingHorizontal: spacing.lg },

@@ -26,8 +26,18 @@ interface PermissionCardProps {
 const PERMISSIONS: readonly PermissionCardProps[] = [
   { name: 'camera', icon: Camera, title: 'Camera', reason: 'To photograph what you find.' },
   { name: 'microphone', icon: Mic, title: 'Microphone', reason: 'To say a note when your hands are full.' },
-  { name: 'speech', icon: AudioLines, title: 'Speech', reason: 'To turn voice notes into text, on this phone.' },
-  { name: 'notifications', icon: Bell, title: 'Notifications', reason: 'For reminders and your daily review.' },
+  {
+    name: 'speech',
+    icon: AudioLines,
+    title: 'Speech',
+    reason: 'To turn voice notes into text, on this phone.',
+  },
+  {
+    name: 'notifications',
+    icon: Bell,
+    title: 'Notifications',
+    reason: 'For reminders and your daily review.',
+  },
 ];
 
 interface PermissionsStepProps {
@@ -81,7 +91,13 @@ function PermissionCard({ name, icon, title, reason }: PermissionCardProps): Rea
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end', gap: spacing.sm },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+  },
   explanation: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, flexBasis: 180, gap: 12 },
   texts: { flex: 1 },
 });
