@@ -1,0 +1,52 @@
+import { useFonts } from 'expo-font';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { AppProviders } from './AppProviders';
+import { ErrorState } from './components/ui/ErrorState';
+import { Screen } from './components/ui/Screen';
+import { SheetProvider } from './components/ui/SheetProvider';
+import { ToastHost } from './components/ui/ToastHost';
+import { FONT_ASSETS } from './constants/fonts';
+import { getUserMessage } from './domain/errors';
+import { useStartup } from './hooks/useStartup';
+import { RootNavigator } from './navigation/RootNavigator';
+import type { Dependencies } from './platform/Dependencies';
+
+export function App({ dependencies }: { dependencies: Dependencies }): ReactElement | null {
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const startup = useStartup(dependencies);
+
+  // The native splash screen stays until the first view is mounted.
+  if (startup.status === 'opening' || (!areFontsLoaded && fontError === null)) return null;
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          {startup.status === 'failed' ? (
+            <Screen>
+              <ErrorState
+                message={getUserMessage(startup.error, 'Couldn’t open your data.')}
+                onRetry={startup.retry}
+              />
+            </Screen>
+          ) : (
+            <AppProviders context={startup.context}>
+              <SheetProvider topLayer={<ToastHost />}>
+                <RootNavigator />
+              </SheetProvider>
+            </AppProviders>
+          )}
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});
