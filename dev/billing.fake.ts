@@ -30,7 +30,8 @@ interface FakeBillingOptions {
 }
 
 export function createFakeBilling({ clock, network, storage }: FakeBillingOptions): FakeBilling {
-  const getMode = (): BillingMode => BILLING_MODES.find((mode) => mode === storage.getItem('billing.mode')) ?? 'available';
+  const getMode = (): BillingMode =>
+    BILLING_MODES.find((mode) => mode === storage.getItem('billing.mode')) ?? 'available';
   const getSubscription = (): SubscriptionState =>
     SUBSCRIPTION_STATES.find((state) => state === storage.getItem('billing.subscription')) ?? 'none';
   const setSubscription = (state: SubscriptionState): void => storage.setItem('billing.subscription', state);
@@ -42,7 +43,11 @@ export function createFakeBilling({ clock, network, storage }: FakeBillingOption
   }
 
   function readEntitlement(): StoreEntitlement {
-    const expiryTimes = { none: null, active: clock.getTime() + 365 * DAY_MS, expired: clock.getTime() - DAY_MS };
+    const expiryTimes = {
+      none: null,
+      active: clock.getTime() + 365 * DAY_MS,
+      expired: clock.getTime() - DAY_MS,
+    };
     return { isPro: getSubscription() === 'active', expiresAt: expiryTimes[getSubscription()] };
   }
 
@@ -64,7 +69,13 @@ export function createFakeBilling({ clock, network, storage }: FakeBillingOption
 }
 
 /** Makes the store and the cached entitlement say Pro. Call it before the app renders. */
-export function grantPro(dependencies: Pick<Dependencies, 'clock' | 'secureStore'> & { billing: FakeBilling }): Promise<void> {
+export function grantPro(
+  dependencies: Pick<Dependencies, 'clock' | 'secureStore'> & { billing: FakeBilling },
+): Promise<void> {
   dependencies.billing.setSubscription('active');
-  return setCachedEntitlement(dependencies, { isPro: true, expiresAt: null, checkedAt: dependencies.clock.getTime() });
+  return setCachedEntitlement(dependencies, {
+    isPro: true,
+    expiresAt: null,
+    checkedAt: dependencies.clock.getTime(),
+  });
 }

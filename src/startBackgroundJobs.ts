@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import { startBackgroundJob, type BackgroundJob } from './services/background/BackgroundJob';
+import { createEntitlementJob } from './services/billing/subscription';
 import type { ServiceContext } from './services/ServiceContext';
 import type { Stores } from './store/Stores';
 
@@ -12,7 +13,7 @@ interface JobEnvironment {
 
 /** Starts every background job. Returns the function that stops them and resolves once they have ended. */
 export function startBackgroundJobs({ context }: JobEnvironment): () => Promise<void> {
-  const jobs: BackgroundJob[] = [];
+  const jobs: BackgroundJob[] = [createEntitlementJob(context)];
   const runningJobs = jobs.map((job) => startBackgroundJob(context, job));
   return async () => {
     await Promise.all(runningJobs.map((job) => job.stop()));

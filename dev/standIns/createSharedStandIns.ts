@@ -1,5 +1,7 @@
 import type { PermissionStatus } from '../../src/platform/Permissions';
+import { createFakeBilling } from '../billing.fake';
 import { createStandInAppLifecycle } from './appLifecycle';
+import { createStandInAppLock } from './appLock';
 import { createStandInClock } from './clock';
 import { createStandInDisk } from './disk';
 import { createStandInHaptics } from './haptics';
@@ -25,6 +27,8 @@ export function createSharedStandIns({
   const permissions = createStandInPermissions(storage, initialPermissionStatus);
   return {
     appLifecycle: createStandInAppLifecycle(),
+    appLock: createStandInAppLock(storage),
+    billing: createFakeBilling({ clock, network, storage }),
     clock,
     disk: createStandInDisk(),
     haptics: createStandInHaptics(),

@@ -196,6 +196,7 @@ export const settings = sqliteTable('settings', {
   syncOn: integer({ mode: 'boolean' }).notNull().default(false),
   dailyReviewTime: text().notNull().default('17:00'),
   captureCount: integer().notNull().default(0),
+  hasUnseenLapse: integer({ mode: 'boolean' }).notNull().default(false),
   lastBackupAt: integer(),
   activeVisitId: text(),
   activeVisitUsedAt: integer(),

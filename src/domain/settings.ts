@@ -10,6 +10,8 @@ export interface Settings {
   /** Local time as "HH:mm". */
   dailyReviewTime: string;
   captureCount: number;
+  /** True from when the store reports that Pro has ended until the user closes the notice. */
+  hasUnseenLapse: boolean;
   lastBackupAt: number | null;
   /** The visit last started or captured into. `getActiveVisit` decides whether it still applies. */
   activeVisitId: string | null;

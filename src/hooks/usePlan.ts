@@ -5,13 +5,11 @@ import { getPlan } from '../services/billing/enforcePlan';
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { useServiceContext } from './useServiceContext';
 
-/** The entitlement is not in the database: invalidate this key after caching a new one. */
-export const PLAN_QUERY_KEY = ['plan'];
-
+/** A change of entitlement also writes to the settings, which refreshes this query. */
 export function usePlan(): UseQueryResult<Plan> {
   const context = useServiceContext();
   return useDatabaseQuery({
-    queryKey: PLAN_QUERY_KEY,
+    queryKey: ['plan'],
     tables: ['settings'],
     query: (connection) => getPlan(context, connection),
   });

@@ -1,6 +1,8 @@
 import type { ComponentType } from 'react';
 
 import type { AppLifecycle } from './AppLifecycle';
+import type { AppLockDevice } from './AppLockDevice';
+import type { Billing } from './Billing';
 import type { Clock } from './Clock';
 import type { DatePickerProps } from './DatePicker';
 import type { FileStore } from './FileStore';
@@ -16,6 +18,8 @@ import type { SqlExecutor } from './SqlExecutor';
 /** Everything that touches the device. An entry point builds it and hands it to `<App>`. */
 export interface Dependencies {
   appLifecycle: AppLifecycle;
+  appLock: AppLockDevice;
+  billing: Billing;
   clock: Clock;
   /** Returns a new UUID. */
   createId: () => string;

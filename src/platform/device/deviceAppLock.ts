@@ -19,7 +19,9 @@ export const deviceAppLock: AppLockDevice = {
   },
   setAppSwitcherProtection(isEnabled) {
     if (Platform.OS === 'ios') {
-      return isEnabled ? enableAppSwitcherProtectionAsync(FULL_BLUR_INTENSITY) : disableAppSwitcherProtectionAsync();
+      return isEnabled
+        ? enableAppSwitcherProtectionAsync(FULL_BLUR_INTENSITY)
+        : disableAppSwitcherProtectionAsync();
     }
     // Android has only FLAG_SECURE, which blocks screenshots as well.
     return isEnabled ? preventScreenCaptureAsync() : allowScreenCaptureAsync();

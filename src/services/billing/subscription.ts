@@ -18,7 +18,8 @@ function recordAnswer(
     const cached = await getCachedEntitlement(context);
     if (isOutdated(cached)) return;
     // This write also tells the queries and jobs that follow the settings that the plan has changed.
-    if (answer.isPro !== (cached?.isPro ?? false)) await updateSettings(connection, { hasUnseenLapse: !answer.isPro });
+    if (answer.isPro !== (cached?.isPro ?? false))
+      await updateSettings(connection, { hasUnseenLapse: !answer.isPro });
     await setCachedEntitlement(context, { ...answer, checkedAt: context.clock.getTime() });
   });
 }
@@ -36,7 +37,12 @@ export async function refreshEntitlement(context: ServiceContext): Promise<void>
 }
 
 export function createEntitlementJob(context: ServiceContext): BackgroundJob {
-  return { tables: [], runsOnForeground: true, runsOnReconnect: true, run: () => refreshEntitlement(context) };
+  return {
+    tables: [],
+    runsOnForeground: true,
+    runsOnReconnect: true,
+    run: () => refreshEntitlement(context),
+  };
 }
 
 export async function purchasePro(context: ServiceContext): Promise<PurchaseOutcome> {

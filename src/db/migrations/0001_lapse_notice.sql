@@ -1,0 +1,1 @@
+ALTER TABLE `settings` ADD `has_unseen_lapse` integer DEFAULT false NOT NULL;
