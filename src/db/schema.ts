@@ -14,6 +14,8 @@ import {
   type Shape,
 } from '../domain/records';
 
+export * from './syncSchema';
+
 const syncedColumns = {
   id: text().primaryKey(),
   updatedAt: integer().notNull(),
@@ -137,7 +139,10 @@ export const photos = sqliteTable(
     order: integer().notNull(),
     createdAt: integer().notNull(),
   },
-  (table) => [index('photos_finding').on(table.findingId, table.deletedAt)],
+  (table) => [
+    index('photos_finding').on(table.findingId, table.deletedAt),
+    index('photos_file_path').on(table.filePath),
+  ],
 );
 
 export const annotations = sqliteTable(
@@ -166,7 +171,10 @@ export const voiceNotes = sqliteTable(
     /** Local: false when sync delivered the note, so that only the recording phone transcribes it. */
     isLocal: integer({ mode: 'boolean' }).notNull().default(true),
   },
-  (table) => [index('voice_notes_finding').on(table.findingId)],
+  (table) => [
+    index('voice_notes_finding').on(table.findingId),
+    index('voice_notes_file_path').on(table.filePath),
+  ],
 );
 
 export const reportTemplates = sqliteTable('report_templates', {
