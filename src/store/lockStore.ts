@@ -1,12 +1,32 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { shouldLockOnResume, type ClockReading } from '../domain/appLock';
+
 export interface LockState {
-  /** True until the user authenticates. */
+  /** True from launch until the user authenticates, or the settings say that App Lock is off. */
   isLocked: boolean;
-  /** True while App Lock is on and the app is in the background, so that the first frame on resume shows nothing. */
-  isCovered: boolean;
+  /** When the unlocked app went to the background. It is covered meanwhile, so no frame shows on resume. */
+  backgroundedAt: ClockReading | null;
+  enterBackground: (now: ClockReading) => void;
+  enterForeground: (now: ClockReading) => void;
+  unlock: () => void;
 }
 
 export function createLockStore(): StoreApi<LockState> {
-  return createStore<LockState>(() => ({ isLocked: false, isCovered: false }));
+  return createStore<LockState>((set, get) => ({
+    isLocked: true,
+    backgroundedAt: null,
+    enterBackground(now) {
+      // Android's passcode prompt backgrounds the locked app; timing that would lock it again.
+      if (!get().isLocked) set({ backgroundedAt: get().backgroundedAt ?? now });
+    },
+    enterForeground(now) {
+      const { backgroundedAt } = get();
+      if (backgroundedAt !== null)
+        set({ isLocked: shouldLockOnResume(backgroundedAt, now), backgroundedAt: null });
+    },
+    unlock() {
+      set({ isLocked: false, backgroundedAt: null });
+    },
+  }));
 }

@@ -6,17 +6,22 @@ import { EmptyState } from './EmptyState';
 interface ErrorStateProps {
   message: string;
   detail?: string;
+  retryLabel?: string;
   onRetry: () => void;
   isDark?: boolean;
 }
 
-export function ErrorState({ onRetry, ...stateProps }: ErrorStateProps): ReactElement {
+export function ErrorState({
+  retryLabel = 'Try again',
+  onRetry,
+  ...stateProps
+}: ErrorStateProps): ReactElement {
   return (
     <EmptyState
       {...stateProps}
       icon={TriangleAlert}
       tone="critical"
-      action={{ label: 'Try again', onPress: onRetry }}
+      action={{ label: retryLabel, onPress: onRetry }}
     />
   );
 }

@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { PURCHASE_MESSAGES } from '../../components/billing/purchaseMessages';
+import { AppText } from '../../components/ui/AppText';
+import { Banner } from '../../components/ui/Banner';
+import { Button } from '../../components/ui/Button';
+import { colors, radii, spacing } from '../../constants/theme';
+import { STORE_UNAVAILABLE_MESSAGE } from '../../domain/billingErrors';
+import { useProduct } from '../../hooks/useProduct';
+import { useServiceMutation } from '../../hooks/useServiceMutation';
+import { useToast } from '../../hooks/useToast';
+import { purchasePro, restorePurchases } from '../../services/billing/subscription';
+
+export function PurchasePanel({ onSuccess }: { onSuccess: () => void }): ReactElement {
+  const { showToast } = useToast();
+  const product = useProduct();
+  const request = useServiceMutation(
+    (context, action: 'buy' | 'restore') =>
+      action === 'buy' ? purchasePro(context) : restorePurchases(context),
+    {
+      onSuccess(outcome) {
+        if (PURCHASE_MESSAGES[outcome].tone !== 'success') return;
+        showToast(PURCHASE_MESSAGES[outcome]);
+        onSuccess();
+      },
+      handleError: () => true,
+    },
+  );
+  const pendingAction = request.isPending ? request.variables : null;
+  const isProductUnavailable = product.data === undefined && !product.isFetching;
+
+  function retryProduct(): void {
+    request.reset();
+    void product.refetch();
+  }
+
+  return (
+    <>
+      {isProductUnavailable || request.isError ? (
+        <Banner tone="error" message={STORE_UNAVAILABLE_MESSAGE} />
+      ) : (
+        request.data && <Banner {...PURCHASE_MESSAGES[request.data]} />
+      )}
+      {isProductUnavailable ? (
+        <Button label="Try again" onPress={retryProduct} />
+      ) : (
+        <>
+          <PlanOffer price={product.data?.price} />
+          <Button
+            label="Buy"
+            isLoading={pendingAction === 'buy'}
+            disabled={product.data === undefined || pendingAction === 'restore'}
+            onPress={() => request.mutate('buy')}
+          />
+        </>
+      )}
+      <Button
+        label="Restore"
+        variant="ghost"
+        isLoading={pendingAction === 'restore'}
+        disabled={pendingAction === 'buy'}
+        onPress={() => request.mutate('restore')}
+      />
+    </>
+  );
+}
+
+function PlanOffer({ price }: { price: string | undefined }): ReactElement {
+  return (
+    <View style={styles.offer}>
+      <View style={styles.terms}>
+        <AppText variant="bodyBold">Yearly</AppText>
+        <AppText variant="caption" color="textSecondary">
+          Renews until you cancel
+        </AppText>
+      </View>
+      {price === undefined ? (
+        <ActivityIndicator aria-label="Loading the price" color={colors.link} />
+      ) : (
+        <AppText variant="title">{price}</AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  offer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginVertical: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 12,
+    borderWidth: 2,
+    borderColor: colors.brand,
+    borderRadius: radii.card,
+  },
+  terms: { flex: 1 },
+});

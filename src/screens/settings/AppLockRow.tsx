@@ -1,0 +1,41 @@
+import ScanFace from 'lucide-react-native/icons/scan-face';
+import type { ReactElement } from 'react';
+
+import { ProBadge } from '../../components/ui/ProBadge';
+import { SwitchRow } from '../../components/ui/SwitchRow';
+import { hasErrorCode } from '../../domain/errors';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { usePlan } from '../../hooks/usePlan';
+import { useServiceMutation } from '../../hooks/useServiceMutation';
+import { useSettings } from '../../hooks/useSettings';
+import { useToast } from '../../hooks/useToast';
+import { setAppLock } from '../../services/lock/appLock';
+
+export function AppLockRow(): ReactElement {
+  const navigation = useAppNavigation();
+  const { showToast } = useToast();
+  const isOn = useSettings().data?.appLockOn ?? false;
+  const needsPro = usePlan().data?.isPro === false;
+  const change = useServiceMutation(setAppLock, {
+    onSuccess(isChanged) {
+      if (!isChanged)
+        showToast({ message: 'Couldn’t confirm it’s you. App Lock is unchanged.', tone: 'info' });
+    },
+    handleError(error) {
+      if (!hasErrorCode(error, 'planRequired')) return false;
+      navigation.navigate('Paywall', { feature: 'appLock' });
+      return true;
+    },
+  });
+  return (
+    <SwitchRow
+      icon={ScanFace}
+      label="App Lock"
+      description={isOn ? 'Locks after a minute away' : undefined}
+      accessory={needsPro && <ProBadge />}
+      isOn={isOn}
+      disabled={change.isPending}
+      onChange={change.mutate}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import { AppError } from '../../domain/errors';
+import { assertFeatureAllowed, getPlan } from '../billing/enforcePlan';
+import { getCachedEntitlement } from '../billing/entitlementCache';
+import type { ServiceContext } from '../ServiceContext';
+import { changeSettings } from '../settings/changeSettings';
+
+/** `lapsed` and `noPasscode` unlock the app and turn App Lock off. */
+export type UnlockOutcome = 'unlocked' | 'refused' | 'lapsed' | 'noPasscode';
+
+export async function unlockApp(context: ServiceContext): Promise<UnlockOutcome> {
+  const hasPasscode = await context.appLock.hasPasscode();
+  if (hasPasscode) {
+    if (!(await context.appLock.authenticateUser('Unlock Snagwren'))) return 'refused';
+    // A missing cache is not an answer from the store, so it does not turn App Lock off.
+    if ((await getCachedEntitlement(context))?.isPro !== false) return 'unlocked';
+  }
+  try {
+    await changeSettings(context, { appLockOn: false });
+  } catch (error) {
+    // A full disk must not lock the user out. The next unlock tries again.
+    context.logError(error);
+    return 'unlocked';
+  }
+  return hasPasscode ? 'lapsed' : 'noPasscode';
+}
+
+/** Turns App Lock on or off after authentication. Resolves false, changing nothing, when that fails. */
+export async function setAppLock(context: ServiceContext, isOn: boolean): Promise<boolean> {
+  const hasPasscode = await context.appLock.hasPasscode();
+  if (isOn) {
+    assertFeatureAllowed(
+      await context.database.read((connection) => getPlan(context, connection)),
+      'appLock',
+    );
+    if (!hasPasscode) {
+      throw new AppError('noPasscode', 'App Lock cannot be turned on: hasPasscode is false', {
+        userMessage: 'Set a passcode in your phone’s settings first, then turn on App Lock.',
+      });
+    }
+  }
+  if (
+    hasPasscode &&
+    !(await context.appLock.authenticateUser(isOn ? 'Turn on App Lock' : 'Turn off App Lock'))
+  ) {
+    return false;
+  }
+  await changeSettings(context, { appLockOn: isOn });
+  return true;
+}
