@@ -70,7 +70,7 @@ export function collectLicenses(rootDirectory: string): LicenseEntry[] {
       entries.set(name, {
         name,
         license,
-        text: readLicenseText(directory) || `Published under the ${license} licence.`,
+        text: readLicenseText(directory) || `https://spdx.org/licenses/${license}.html`,
       });
       addPackages(SHIPPED_DEPENDENCIES[name] ?? Object.keys(dependencies), directory);
     }

@@ -6,6 +6,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AppProviders } from './AppProviders';
+import { ErrorBoundary } from './components/ErrorBoundary';
 import { ErrorState } from './components/ui/ErrorState';
 import { Screen } from './components/ui/Screen';
 import { SheetProvider } from './components/ui/SheetProvider';
@@ -15,6 +16,7 @@ import { getUserMessage } from './domain/errors';
 import { useStartup } from './hooks/useStartup';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Dependencies } from './platform/Dependencies';
+import { AppLockGate } from './screens/lock/AppLockGate';
 
 export function App({ dependencies }: { dependencies: Dependencies }): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
@@ -36,9 +38,13 @@ export function App({ dependencies }: { dependencies: Dependencies }): ReactElem
             </Screen>
           ) : (
             <AppProviders context={startup.context}>
-              <SheetProvider topLayer={<ToastHost />}>
-                <RootNavigator />
-              </SheetProvider>
+              <AppLockGate>
+                <ErrorBoundary onError={dependencies.logError}>
+                  <SheetProvider topLayer={<ToastHost />}>
+                    <RootNavigator />
+                  </SheetProvider>
+                </ErrorBoundary>
+              </AppLockGate>
             </AppProviders>
           )}
         </KeyboardProvider>

@@ -6,7 +6,11 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { QueryBoundary } from '../components/ui/QueryBoundary';
 import { colors } from '../constants/theme';
 import { useSettings } from '../hooks/useSettings';
+import { AboutScreen } from '../screens/about/AboutScreen';
+import { LicensesScreen } from '../screens/about/LicensesScreen';
+import { PrivacyScreen } from '../screens/about/PrivacyScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -30,6 +34,10 @@ export function RootNavigator(): ReactElement {
           >
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+            <Stack.Screen name="Paywall" component={PaywallScreen} />
+            <Stack.Screen name="About" component={AboutScreen} />
+            <Stack.Screen name="Privacy" component={PrivacyScreen} />
+            <Stack.Screen name="Licenses" component={LicensesScreen} />
           </Stack.Navigator>
         </NavigationContainer>
       )}

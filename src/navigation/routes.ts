@@ -34,6 +34,8 @@ export type RootStackParamList = {
   RecentlyDeleted: undefined;
   Sync: undefined;
   About: undefined;
+  Privacy: undefined;
+  Licenses: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -5,19 +5,24 @@ import { RowGroup } from '../../components/ui/RowGroup';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollBody } from '../../components/ui/ScrollBody';
 import { AboutRow } from './AboutRow';
+import { AppLockRow } from './AppLockRow';
+import { PlanCard } from './PlanCard';
+import { RestorePurchasesRow } from './RestorePurchasesRow';
 
 export function SettingsScreen(): ReactElement {
   return (
     <Screen>
       <LargeTitleHeader title="Settings" />
       <ScrollBody>
+        <PlanCard />
         <RowGroup title="Your work">
           <></>
         </RowGroup>
         <RowGroup title="Your data">
-          <></>
+          <AppLockRow />
         </RowGroup>
         <RowGroup title="Snagwren">
+          <RestorePurchasesRow />
           <AboutRow />
         </RowGroup>
       </ScrollBody>
