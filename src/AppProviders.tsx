@@ -1,7 +1,11 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
-import { createQueryClient, invalidateQueriesOnCommit } from './hooks/queryClient';
+import {
+  createQueryClient,
+  invalidateQueriesOnCommit,
+  invalidateQueriesOnForeground,
+} from './hooks/queryClient';
 import { ServiceContextProvider } from './hooks/useServiceContext';
 import { StoresProvider } from './hooks/useStores';
 import type { ServiceContext } from './services/ServiceContext';
@@ -19,6 +23,7 @@ export function AppProviders({ context, children }: AppProvidersProps): ReactEle
   const [stores] = useState(createStores);
 
   useEffect(() => invalidateQueriesOnCommit(queryClient, context.database), [queryClient, context]);
+  useEffect(() => invalidateQueriesOnForeground(queryClient, context.appLifecycle), [queryClient, context]);
 
   useEffect(() => {
     const stopBackgroundJobs = startBackgroundJobs({ context, stores, queryClient });

@@ -25,3 +25,14 @@ export function parseRequiredText(value: string, label: string, maxLength: numbe
   }
   return text;
 }
+
+/** Returns the message that `parseValue` has for the user about `value`, or null when it accepts the value. */
+export function getValidationMessage(parseValue: (value: string) => unknown, value: string): string | null {
+  try {
+    parseValue(value);
+    return null;
+  } catch (error) {
+    if (error instanceof AppError) return error.userMessage;
+    throw error;
+  }
+}

@@ -1,6 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 
 import { ALL_TABLE_NAMES, type Database, type TableName } from '../db/Database';
+import type { AppLifecycle } from '../platform/AppLifecycle';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -24,5 +25,16 @@ export function invalidateQueriesOnCommit(queryClient: QueryClient, database: Da
     void queryClient.invalidateQueries({
       predicate: (query) => query.meta?.tables.some((tableName) => writtenTables.has(tableName)) ?? false,
     });
+  });
+}
+
+/** "Today", "overdue" and the active visit depend on the time, which passes while the app is away. */
+export function invalidateQueriesOnForeground(
+  queryClient: QueryClient,
+  appLifecycle: AppLifecycle,
+): () => void {
+  return appLifecycle.subscribe((state) => {
+    if (state === 'active')
+      void queryClient.invalidateQueries({ predicate: (query) => query.meta !== undefined });
   });
 }

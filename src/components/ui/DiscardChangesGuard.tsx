@@ -1,0 +1,35 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+
+import { ConfirmSheet } from './ConfirmSheet';
+
+interface DiscardChangesGuardProps {
+  hasChanges: boolean;
+  message?: string;
+}
+
+/** Asks before the screen is left by any means (button, swipe, Android back) while `hasChanges` is true. */
+export function DiscardChangesGuard({
+  hasChanges,
+  message = 'What you changed here has not been saved.',
+}: DiscardChangesGuardProps): ReactElement | null {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+
+  if (blockedAction === null) return null;
+  return (
+    <ConfirmSheet
+      title="Discard your changes?"
+      message={message}
+      confirmLabel="Discard changes"
+      cancelLabel="Keep editing"
+      isDestructive
+      onConfirm={() => {
+        setBlockedAction(null);
+        navigation.dispatch(blockedAction);
+      }}
+      onClose={() => setBlockedAction(null)}
+    />
+  );
+}
