@@ -23,11 +23,7 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
 };
 const REPLACED_LETTERS = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
 
-/**
- * Returns the form of `text` that search and matching compare: lower case, without accents, with straight
- * quotes and single spaces, and trimmed. Punctuation is kept.
- */
-export function foldText(text: string): string {
+function foldNonAscii(text: string): string {
   return text
     .replace(SINGLE_QUOTES, "'")
     .replace(DOUBLE_QUOTES, '"')
@@ -36,7 +32,15 @@ export function foldText(text: string): string {
     .replace(ACCENTS, '')
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(REPLACED_LETTERS, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
-    .normalize('NFC')
-    .replace(/\s+/g, ' ')
-    .trim();
+    .normalize('NFC');
+}
+
+/**
+ * Returns the form of `text` that search and matching compare: lower case, without accents, with straight
+ * quotes and single spaces, and trimmed. Punctuation is kept.
+ */
+export function foldText(text: string): string {
+  // Most text is ASCII, which needs none of the normalization passes.
+  const foldedText = /[\u0080-\uffff]/.test(text) ? foldNonAscii(text) : text.toLowerCase();
+  return foldedText.replace(/\s+/g, ' ').trim();
 }

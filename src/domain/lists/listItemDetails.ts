@@ -4,7 +4,7 @@ import { foldText } from '../foldText';
 import { formatNumber } from '../formatQuantities';
 import { getPhraseKey } from '../matching/tokenizeText';
 import type { ListItem, ListKind } from '../records';
-import { parseOptionalText, parseRequiredText } from '../validateText';
+import { parseRequiredText } from '../validateText';
 
 export type ListItemDetails = Pick<ListItem, 'name' | 'keywords' | 'color' | 'isDone'>;
 
@@ -47,10 +47,15 @@ export function parseItemName(name: string): string {
 /** Returns the stored form of `keywords`, or throws an `AppError` when they exceed a limit. */
 export function parseKeywords(keywords: readonly string[]): string[] {
   const distinctKeywords = deduplicateKeywords(keywords);
-  for (const keyword of distinctKeywords) parseOptionalText(keyword, 'A keyword', LIMITS.shortTextLength);
+  const longKeyword = distinctKeywords.find((keyword) => keyword.length > LIMITS.shortTextLength);
+  if (longKeyword !== undefined) {
+    throw new AppError('invalidKeywords', `Keyword length ${longKeyword.length} exceeds ${LIMITS.shortTextLength}`, {
+      userMessage: `A keyword can have up to ${LIMITS.shortTextLength} characters. Separate keywords with commas.`,
+    });
+  }
   const keywordCount = distinctKeywords.length;
   if (keywordCount > LIMITS.keywordsPerItem) {
-    throw new AppError('tooManyKeywords', `Keyword count ${keywordCount} exceeds ${LIMITS.keywordsPerItem}`, {
+    throw new AppError('invalidKeywords', `Keyword count ${keywordCount} exceeds ${LIMITS.keywordsPerItem}`, {
       userMessage: `An item can have up to ${LIMITS.keywordsPerItem} keywords. This one has ${formatNumber(keywordCount)}.`,
     });
   }
@@ -58,7 +63,7 @@ export function parseKeywords(keywords: readonly string[]): string[] {
 }
 
 /** Names that differ only in case, accents or spacing are the same name. */
-export function findItemByName(siblings: readonly ListItem[], name: string): ListItem | undefined {
+function findItemByName(siblings: readonly ListItem[], name: string): ListItem | undefined {
   const foldedName = foldText(name);
   return siblings.find((item) => foldText(item.name) === foldedName);
 }

@@ -10,15 +10,24 @@ export interface PhraseIndex {
 }
 
 const indexCache = new WeakMap<readonly MatchableItem[], PhraseIndex>();
-const keyCache = new WeakMap<MatchableItem, ReadonlySet<string>>();
+
+/** Outlives each index, so that an edit to one item does not tokenize the phrases of all the others again. */
+const keysByPhrase = new Map<string, string>();
+
+/** `getPhraseKey` for a stored name or keyword. The cache is never evicted, so do not pass typed text. */
+export function getStoredPhraseKey(phrase: string): string {
+  let key = keysByPhrase.get(phrase);
+  if (key === undefined) {
+    key = getPhraseKey(phrase);
+    keysByPhrase.set(phrase, key);
+  }
+  return key;
+}
 
 /** Returns the distinct keys of the item's name and keywords, so a keyword equal to the name counts once. */
 function getItemKeys(item: MatchableItem): ReadonlySet<string> {
-  let keys = keyCache.get(item);
-  if (!keys) {
-    keys = new Set([item.name, ...item.keywords].map(getPhraseKey).filter((key) => key !== ''));
-    keyCache.set(item, keys);
-  }
+  const keys = new Set([item.name, ...item.keywords].map(getStoredPhraseKey));
+  keys.delete('');
   return keys;
 }
 
