@@ -12,6 +12,7 @@ export const LIMITS = {
   voiceNoteSeconds: 10 * 60,
   itemsPerList: 2_000,
   keywordsPerItem: 200,
+  pastedListLength: 200_000,
   photosPerReport: 3_000,
   backupEntries: 500_000,
   backupDumpBytes: 256 * MEGABYTE,

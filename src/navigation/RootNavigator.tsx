@@ -9,6 +9,7 @@ import { useSettings } from '../hooks/useSettings';
 import { AboutScreen } from '../screens/about/AboutScreen';
 import { LicensesScreen } from '../screens/about/LicensesScreen';
 import { PrivacyScreen } from '../screens/about/PrivacyScreen';
+import { ListsScreen } from '../screens/lists/ListsScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import type { RootStackParamList } from './routes';
@@ -38,6 +39,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="About" component={AboutScreen} />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />
             <Stack.Screen name="Licenses" component={LicensesScreen} />
+            <Stack.Screen name="Lists" component={ListsScreen} />
           </Stack.Navigator>
         </NavigationContainer>
       )}

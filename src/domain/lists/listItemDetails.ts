@@ -49,9 +49,13 @@ export function parseKeywords(keywords: readonly string[]): string[] {
   const distinctKeywords = deduplicateKeywords(keywords);
   const longKeyword = distinctKeywords.find((keyword) => keyword.length > LIMITS.shortTextLength);
   if (longKeyword !== undefined) {
-    throw new AppError('invalidKeywords', `Keyword length ${longKeyword.length} exceeds ${LIMITS.shortTextLength}`, {
-      userMessage: `A keyword can have up to ${LIMITS.shortTextLength} characters. Separate keywords with commas.`,
-    });
+    throw new AppError(
+      'invalidKeywords',
+      `Keyword length ${longKeyword.length} exceeds ${LIMITS.shortTextLength}`,
+      {
+        userMessage: `A keyword can have up to ${LIMITS.shortTextLength} characters. Separate keywords with commas.`,
+      },
+    );
   }
   const keywordCount = distinctKeywords.length;
   if (keywordCount > LIMITS.keywordsPerItem) {

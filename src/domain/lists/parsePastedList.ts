@@ -13,7 +13,8 @@ export interface PastedItem {
   skipReason: SkipReason | null;
 }
 
-const NAME_HEADER = /^(name|((area|room|location|status|owner|trade|category|item)( name|s|es)?)|categories)$/;
+const NAME_HEADER =
+  /^(name|((area|room|location|status|owner|trade|category|item)( name|s|es)?)|categories)$/;
 const KEYWORD_HEADER = /^(key ?words?|synonyms|aliases|tags)\b/;
 
 /** A title and a date may stand above a spreadsheet's header row. */
@@ -28,7 +29,9 @@ interface Header {
 function findHeader(rows: readonly string[][]): Header | null {
   for (const [rowIndex, row] of rows.slice(0, MAX_HEADER_INDEX + 1).entries()) {
     const cells = row.map(foldText);
-    const nameIndex = cells.includes('name') ? cells.indexOf('name') : cells.findIndex((cell) => NAME_HEADER.test(cell));
+    const nameIndex = cells.includes('name')
+      ? cells.indexOf('name')
+      : cells.findIndex((cell) => NAME_HEADER.test(cell));
     const keywordIndexes = cells.flatMap((cell, index) => (KEYWORD_HEADER.test(cell) ? [index] : []));
     // "Owner" alone further down is a likely item, so only the first row is a header without keywords.
     const isHeader = nameIndex >= 0 && (keywordIndexes.length > 0 || (rowIndex === 0 && rows.length > 1));
@@ -44,7 +47,8 @@ function selectCells(rows: readonly string[][], header: Header | null): string[]
     const lastKeywordIndex = Math.max(-1, ...header.keywordIndexes);
     // Keywords spill into the untitled columns to the right of their own.
     const isKeywordColumn = (index: number): boolean =>
-      header.keywordIndexes.includes(index) || (index > Math.max(lastKeywordIndex, header.nameIndex) && !headerRow[index]);
+      header.keywordIndexes.includes(index) ||
+      (index > Math.max(lastKeywordIndex, header.nameIndex) && !headerRow[index]);
     return rows
       .slice(header.rowIndex + 1)
       .filter((row) => row.join() !== headerRow.join())
@@ -73,7 +77,9 @@ export function parsePastedList(
 ): PastedItem[] {
   const rows = splitPastedRows(text, commaMode);
   const header = commaMode === 'items' ? null : findHeader(rows);
-  const headings = rows.slice(0, header ? header.rowIndex + 1 : 0).map((row) => row.filter(Boolean).join(', '));
+  const headings = rows
+    .slice(0, header ? header.rowIndex + 1 : 0)
+    .map((row) => row.filter(Boolean).join(', '));
 
   const itemsByName = new Map<string, PastedItem>();
   for (const [firstCell = '', ...keywordCells] of selectCells(rows, header)) {
@@ -91,7 +97,10 @@ export function parsePastedList(
   }
 
   const existingNames = new Set(existingItems.map((item) => foldText(item.name)));
-  const items = [...itemsByName.values()].map((item) => ({ ...item, keywords: deduplicateKeywords(item.keywords) }));
+  const items = [...itemsByName.values()].map((item) => ({
+    ...item,
+    keywords: deduplicateKeywords(item.keywords),
+  }));
   return [
     ...headings.map((name): PastedItem => ({ name, keywords: [], skipReason: 'heading' })),
     ...items.map((item) => ({ ...item, skipReason: getSkipReason(item, existingNames) })),

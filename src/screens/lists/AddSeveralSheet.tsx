@@ -44,7 +44,12 @@ interface AddSeveralSheetProps {
 }
 
 /** Takes pasted text, then previews what it will add. */
-export function AddSeveralSheet({ kind, listItems, onPhrasesChange, onClose }: AddSeveralSheetProps): ReactElement {
+export function AddSeveralSheet({
+  kind,
+  listItems,
+  onPhrasesChange,
+  onClose,
+}: AddSeveralSheetProps): ReactElement {
   const { showToast } = useToast();
   const { singular, plural } = LIST_KIND_LABELS[kind];
   const [text, setText] = useState('');
@@ -80,7 +85,11 @@ export function AddSeveralSheet({ kind, listItems, onPhrasesChange, onClose }: A
       />
     </ButtonRow>
   ) : (
-    <Button label="Preview" disabled={isBlank || isTooLong} onPress={() => setPreview({ commaMode: guessCommaMode(text) })} />
+    <Button
+      label="Preview"
+      disabled={isBlank || isTooLong}
+      onPress={() => setPreview({ commaMode: guessCommaMode(text) })}
+    />
   );
 
   const previewHeader = (
@@ -103,7 +112,9 @@ export function AddSeveralSheet({ kind, listItems, onPhrasesChange, onClose }: A
         />
       )}
       <AppText variant="bodyBold" aria-live="polite">
-        {additions.length === 0 ? 'Nothing new to add' : `${formatCount(additions.length, singular, plural)} to add`}
+        {additions.length === 0
+          ? 'Nothing new to add'
+          : `${formatCount(additions.length, singular, plural)} to add`}
       </AppText>
     </View>
   );
@@ -131,7 +142,11 @@ export function AddSeveralSheet({ kind, listItems, onPhrasesChange, onClose }: A
           <TextField
             label="Paste or type a list"
             hint="One on each line, from a spreadsheet, mail or notes. Keywords go in a second column, or after a colon."
-            error={isTooLong ? `That’s too long. Paste up to ${formatNumber(LIMITS.pastedListLength)} characters at a time.` : null}
+            error={
+              isTooLong
+                ? `That’s too long. Paste up to ${formatNumber(LIMITS.pastedListLength)} characters at a time.`
+                : null
+            }
             placeholder={PLACEHOLDERS[kind]}
             value={text}
             onChangeText={setText}

@@ -32,7 +32,11 @@ function describeAdditions(missingItems: readonly TemplateItem[]): string {
   return counts.length === 0 ? 'You have all of it already' : `Adds ${counts.join(', ')}`;
 }
 
-export function ApplyTemplateSheet({ listItems, onPhrasesChange, onClose }: ApplyTemplateSheetProps): ReactElement {
+export function ApplyTemplateSheet({
+  listItems,
+  onPhrasesChange,
+  onClose,
+}: ApplyTemplateSheetProps): ReactElement {
   const { showToast } = useToast();
   const [selectedTemplate, setSelectedTemplate] = useState<ListTemplate | null>(null);
   const application = useServiceMutation(applyListTemplate, {

@@ -30,7 +30,9 @@ export function ColorPicker({ value, onChange }: ColorPickerProps): ReactElement
           >
             <View style={[styles.ring, color === value && { borderColor: color }]}>
               <View style={[styles.swatch, { backgroundColor: color }]}>
-                {color === value && <Icon icon={Check} color="onDark" size={sizes.iconSmall} strokeWidth={3} />}
+                {color === value && (
+                  <Icon icon={Check} color="onDark" size={sizes.iconSmall} strokeWidth={3} />
+                )}
               </View>
             </View>
           </AppPressable>

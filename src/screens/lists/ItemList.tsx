@@ -32,7 +32,13 @@ interface ItemListProps {
   onApplyTemplate: () => void;
 }
 
-export function ItemList({ kind, listItems, onEdit, onTryNote, onApplyTemplate }: ItemListProps): ReactElement {
+export function ItemList({
+  kind,
+  listItems,
+  onEdit,
+  onTryNote,
+  onApplyTemplate,
+}: ItemListProps): ReactElement {
   const { items, moveItem } = useItemOrder(listItems, kind);
   const [searchText, setSearchText] = useState('');
   const [movingIndex, setMovingIndex] = useState<number | null>(null);
@@ -59,7 +65,9 @@ export function ItemList({ kind, listItems, onEdit, onTryNote, onApplyTemplate }
 
   const query = foldText(searchText);
   const visibleItems =
-    query === '' ? items : items.filter((item) => foldText([item.name, ...item.keywords].join(', ')).includes(query));
+    query === ''
+      ? items
+      : items.filter((item) => foldText([item.name, ...item.keywords].join(', ')).includes(query));
   const sharingCount = [...sharedKeywordById.values()].filter(Boolean).length;
   const movingItem = movingIndex === null ? undefined : items[movingIndex];
 

@@ -30,7 +30,13 @@ interface ListItemSheetProps {
   onClose: () => void;
 }
 
-export function ListItemSheet({ kind, item, listItems, onPhrasesChange, onClose }: ListItemSheetProps): ReactElement {
+export function ListItemSheet({
+  kind,
+  item,
+  listItems,
+  onPhrasesChange,
+  onClose,
+}: ListItemSheetProps): ReactElement {
   const [initialForm] = useState(() => ({
     name: item?.name ?? '',
     keywordText: item?.keywords.join(', ') ?? '',
@@ -41,7 +47,9 @@ export function ListItemSheet({ kind, item, listItems, onPhrasesChange, onClose 
   const [error, setError] = useState<AppError | null>(null);
   const [confirmation, setConfirmation] = useState<'delete' | 'discard' | null>(null);
   const havePhrasesChanged =
-    form.name !== initialForm.name || form.keywordText !== initialForm.keywordText || form.isDone !== initialForm.isDone;
+    form.name !== initialForm.name ||
+    form.keywordText !== initialForm.keywordText ||
+    form.isDone !== initialForm.isDone;
   const isDirty = havePhrasesChanged || form.color !== initialForm.color;
   const isKeywordError = error?.code === 'invalidKeywords';
 
@@ -70,7 +78,11 @@ export function ListItemSheet({ kind, item, listItems, onPhrasesChange, onClose 
   const footer = (
     <ButtonRow>
       {item && <Button label="Delete" variant="secondary" onPress={() => setConfirmation('delete')} />}
-      <Button label="Save" isLoading={save.isPending} onPress={item && !isDirty ? onClose : () => save.mutate()} />
+      <Button
+        label="Save"
+        isLoading={save.isPending}
+        onPress={item && !isDirty ? onClose : () => save.mutate()}
+      />
     </ButtonRow>
   );
 
@@ -99,7 +111,15 @@ export function ListItemSheet({ kind, item, listItems, onPhrasesChange, onClose 
           multiline
           style={styles.keywords}
         />
-        {error === null && <SharedKeywordBanner id={item?.id ?? ''} kind={kind} listItems={listItems} name={form.name} keywordText={form.keywordText} />}
+        {error === null && (
+          <SharedKeywordBanner
+            id={item?.id ?? ''}
+            kind={kind}
+            listItems={listItems}
+            name={form.name}
+            keywordText={form.keywordText}
+          />
+        )}
         {kind === 'status' && (
           <RowGroup>
             <SwitchRow
@@ -113,7 +133,9 @@ export function ListItemSheet({ kind, item, listItems, onPhrasesChange, onClose 
         )}
         <ColorPicker value={form.color} onChange={(color) => changeForm({ color })} />
       </Sheet>
-      {confirmation === 'discard' && <DiscardSheet onDiscard={onClose} onClose={() => setConfirmation(null)} />}
+      {confirmation === 'discard' && (
+        <DiscardSheet onDiscard={onClose} onClose={() => setConfirmation(null)} />
+      )}
       {confirmation === 'delete' && item && (
         <DeleteItemSheet item={item} onDeleted={onClose} onClose={() => setConfirmation(null)} />
       )}

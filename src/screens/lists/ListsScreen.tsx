@@ -65,7 +65,9 @@ export function ListsScreen({ route }: RootScreenProps<'Lists'>): ReactElement {
             {sheet?.type === 'item' && (
               <ListItemSheet kind={kind} item={sheet.item} listItems={listItems} {...sheetProps} />
             )}
-            {sheet?.type === 'addSeveral' && <AddSeveralSheet kind={kind} listItems={listItems} {...sheetProps} />}
+            {sheet?.type === 'addSeveral' && (
+              <AddSeveralSheet kind={kind} listItems={listItems} {...sheetProps} />
+            )}
             {sheet?.type === 'template' && <ApplyTemplateSheet listItems={listItems} {...sheetProps} />}
             {sheet?.type === 'tryNote' && <TryNoteSheet listItems={listItems} onClose={sheetProps.onClose} />}
           </>

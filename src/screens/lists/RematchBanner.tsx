@@ -14,7 +14,8 @@ export function RematchBanner({ onMatched }: { onMatched: () => void }): ReactEl
   const rematch = useServiceMutation(rematchInbox, {
     errorMessage: 'Couldn’t match the Inbox. Try again.',
     onSuccess: (changedCount) => {
-      const message = changedCount === 0 ? 'No new matches' : `${formatCount(changedCount, 'finding')} updated`;
+      const message =
+        changedCount === 0 ? 'No new matches' : `${formatCount(changedCount, 'finding')} updated`;
       showToast({ message, tone: changedCount === 0 ? 'info' : 'success' });
       onMatched();
     },

@@ -5,6 +5,7 @@ import { RowGroup } from '../../components/ui/RowGroup';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollBody } from '../../components/ui/ScrollBody';
 import { AboutRow } from './AboutRow';
+import { ListsRow } from './ListsRow';
 import { AppLockRow } from './AppLockRow';
 import { PlanCard } from './PlanCard';
 import { RestorePurchasesRow } from './RestorePurchasesRow';
@@ -16,7 +17,7 @@ export function SettingsScreen(): ReactElement {
       <ScrollBody>
         <PlanCard />
         <RowGroup title="Your work">
-          <></>
+          <ListsRow />
         </RowGroup>
         <RowGroup title="Your data">
           <AppLockRow />
