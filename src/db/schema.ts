@@ -215,3 +215,15 @@ export const drafts = sqliteTable('drafts', {
   id: integer().primaryKey(),
   content: text({ mode: 'json' }).$type<Draft>().notNull(),
 });
+
+/** Local: the report files that this phone has made. */
+export const savedReports = sqliteTable('saved_reports', {
+  id: text().primaryKey(),
+  title: text().notNull(),
+  description: text(),
+  format: text({ enum: REPORT_FORMATS }).notNull(),
+  filePath: text().notNull(),
+  byteCount: integer().notNull(),
+  findingCount: integer().notNull(),
+  createdAt: integer().notNull(),
+});

@@ -1,0 +1,114 @@
+import { getFindingTitle } from '../findingSummary';
+import { formatShortDate, formatTime, type DateLocale } from '../formatDates';
+import type { AnnotatedPhoto, ReinspectionOutcome } from '../records';
+import { toPrintableText } from './printableText';
+import type { ReportBadge, ReportFinding, ReportImage, ReportParagraph, ReportPhoto } from './reportModel';
+import type { ReportSource, SourceFinding } from './reportSource';
+
+export interface BuildOptions {
+  locale: DateLocale;
+  /** The printable copies by the `filePath` of their original. An absent one is reported as missing. */
+  images: ReadonlyMap<string, ReportImage>;
+}
+
+export const OUTCOME_BADGES: Record<ReinspectionOutcome, ReportBadge> = {
+  fixed: { label: 'Fixed', tone: 'done' },
+  notFixed: { label: 'Not fixed', tone: 'critical' },
+  pending: { label: 'Not checked', tone: 'open' },
+};
+
+const CRITICAL_BADGE: ReportBadge = { label: 'Critical', tone: 'critical' };
+const MAX_TITLE_LENGTH = 140;
+const EXCERPT_LENGTH = 56;
+
+/** A short first line becomes the title. A longer text is printed whole, under its first words. */
+function splitTitle(text: string): { title: string; body: string } {
+  const [firstLine = '', ...otherLines] = toPrintableText(text).trim().split('\n');
+  if (firstLine.length <= MAX_TITLE_LENGTH) return { title: firstLine, body: otherLines.join('\n').trim() };
+  const excerpt = firstLine.slice(0, EXCERPT_LENGTH).replace(/[\s,.;:]+\S*$/, '');
+  return { title: `${excerpt}…`, body: text };
+}
+
+function buildText(finding: SourceFinding): Pick<ReportFinding, 'title' | 'paragraphs'> {
+  const { text, transcript, voiceNoteSeconds } = finding;
+  const { title, body } = splitTitle(
+    text ?? transcript ?? getFindingTitle({ ...finding, photoCount: finding.photos.length }),
+  );
+  const note = text === null ? '' : body;
+  const speech = text === null ? body : (transcript ?? '');
+  const paragraphs: ReportParagraph[] = [];
+  if (note !== '') paragraphs.push({ label: null, tone: null, text: note });
+  if (speech !== '') paragraphs.push({ label: 'Voice note:', tone: null, text: speech });
+  if (voiceNoteSeconds !== null && transcript === null) {
+    paragraphs.push({ label: 'Voice note not transcribed', tone: null, text: '' });
+  }
+  return { title, paragraphs };
+}
+
+function buildBadges({
+  status,
+  isDone,
+  isCritical,
+}: SourceFinding): Pick<ReportFinding, 'badges' | 'overviewBadge'> {
+  const statusBadge: ReportBadge = { label: status?.name ?? 'No status', tone: isDone ? 'done' : 'open' };
+  return {
+    badges: isCritical ? [CRITICAL_BADGE, statusBadge] : [statusBadge],
+    overviewBadge: isCritical && !isDone ? CRITICAL_BADGE : statusBadge,
+  };
+}
+
+export function buildReportFinding(
+  finding: SourceFinding,
+  source: ReportSource,
+  { locale, images }: BuildOptions,
+): ReportFinding {
+  const formatDay = (time: number): string => formatShortDate(time, source.createdAt, locale);
+  const number = `#${finding.sequenceNumber}`;
+  const visitName = source.visit === null ? finding.visit.name : null;
+  const subject = `of finding ${number}${visitName === null ? '' : ` (${visitName})`}`;
+  const due = finding.dueAt === null ? '' : formatDay(finding.dueAt);
+  const { title, paragraphs } = buildText(finding);
+
+  function buildPhotos(photos: AnnotatedPhoto[], noun: string, caption: string | null): ReportPhoto[] {
+    return photos.map((photo, index) => ({
+      description: `${noun} ${index + 1} ${subject}`,
+      caption,
+      image: images.get(photo.filePath) ?? null,
+    }));
+  }
+
+  const afterPhotos: ReportPhoto[] = [];
+  for (const { outcome, checkedAt, note, photos, visitId } of finding.results) {
+    const isEmpty = outcome === 'pending' && note === null && photos.length === 0;
+    if (isEmpty && visitId !== source.visit?.id) continue;
+    const { label, tone } = OUTCOME_BADGES[outcome];
+    const day = checkedAt === null ? '' : ` · ${formatDay(checkedAt)}`;
+    paragraphs.push({ label: `${label}${day}${note === null ? '' : ':'}`, tone, text: note ?? '' });
+    afterPhotos.unshift(...buildPhotos(photos, 'Re-inspection photo', `After${day}`));
+  }
+
+  const capturedDay = formatDay(finding.capturedAt);
+  const isNew = source.visit?.previousVisitId != null && finding.visitId === source.visit.id;
+  const { badges, overviewBadge } = buildBadges(finding);
+  return {
+    number,
+    title,
+    visitName,
+    area: finding.area?.name ?? '',
+    owner: finding.owner?.name ?? '',
+    due,
+    badges: isNew ? [{ label: 'New', tone: 'info' }, ...badges] : badges,
+    overviewBadge,
+    details: [
+      visitName,
+      finding.area?.name,
+      finding.category?.name,
+      finding.owner?.name,
+      due && `Due ${due}`,
+      `Captured ${capturedDay}, ${formatTime(finding.capturedAt, locale)}`,
+    ].filter((detail): detail is string => Boolean(detail)),
+    paragraphs,
+    photos: buildPhotos(finding.photos, 'Photo', afterPhotos.length > 0 ? `Before · ${capturedDay}` : null),
+    afterPhotos,
+  };
+}

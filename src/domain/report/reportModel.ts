@@ -1,0 +1,100 @@
+/** The content of a report, worded and ordered. The PDF and Word writers only lay it out. */
+import type { ImageFile, ReportSection } from '../records';
+import type { PaperSize } from './reportRequest';
+
+export type ReportTone = 'critical' | 'open' | 'done' | 'info';
+
+/** An upright JPEG or PNG that is known to exist. */
+export interface ReportImage extends ImageFile {
+  byteCount: number;
+}
+
+export interface ReportPhoto {
+  /** "Photo 2 of finding #7". */
+  description: string;
+  /** Printed under the photo. */
+  caption: string | null;
+  /** Null when the file is missing or unreadable. */
+  image: ReportImage | null;
+}
+
+export interface ReportBadge {
+  label: string;
+  tone: ReportTone;
+}
+
+export interface ReportTotal extends ReportBadge {
+  count: number;
+}
+
+export interface ReportParagraph {
+  label: string | null;
+  /** Colours the label. */
+  tone: ReportTone | null;
+  text: string;
+}
+
+export interface ReportFinding {
+  /** "#7". */
+  number: string;
+  title: string;
+  /** Set in a date-range report, where numbers repeat. */
+  visitName: string | null;
+  area: string;
+  owner: string;
+  due: string;
+  /** The badges beside the title. */
+  badges: ReportBadge[];
+  /** The one badge in the overview table. */
+  overviewBadge: ReportBadge;
+  details: string[];
+  paragraphs: ReportParagraph[];
+  photos: ReportPhoto[];
+  /** Re-inspection photos, latest visit first. When there are any, they print beside `photos`. */
+  afterPhotos: ReportPhoto[];
+}
+
+export interface SectionEntry {
+  finding: ReportFinding;
+  /** Null where the finding prints in full. Otherwise it says which section that is. */
+  reference: string | null;
+}
+
+export interface SectionContent {
+  title: string;
+  section: ReportSection;
+  tone: ReportTone;
+  entries: SectionEntry[];
+}
+
+export interface Report {
+  paperSize: PaperSize;
+  kind: string;
+  title: string;
+  subtitle: string | null;
+  companyName: string | null;
+  contactLine: string | null;
+  logo: ReportImage | null;
+  details: { label: string; value: string }[];
+  /** One row for the chosen sections, and one for a re-inspection's outcomes. */
+  totalRows: ReportTotal[][];
+  summary: string | null;
+  /** A sentence for each image that could not be printed. */
+  warnings: string[];
+  overview: ReportFinding[];
+  sections: SectionContent[];
+  signOff: { signature: ReportImage; lines: string[] } | null;
+}
+
+export const REPORT_LABELS = {
+  summary: 'Summary',
+  overview: 'Findings at a glance',
+  overviewColumns: ['No.', 'Area', 'Finding', 'Owner', 'Due', 'Status'],
+  emptySection: 'None',
+  signOff: 'Signed',
+  footer: 'Snagwren',
+} as const;
+
+export function describeMissingImage(description: string): string {
+  return `${description} is missing.`;
+}
