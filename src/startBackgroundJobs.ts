@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import { startBackgroundJob, type BackgroundJob } from './services/background/BackgroundJob';
 import { createEntitlementJob } from './services/billing/subscription';
+import { createDerivedImageJob } from './services/photos/derivedImageJob';
 import type { ServiceContext } from './services/ServiceContext';
 import type { Stores } from './store/Stores';
 
@@ -13,7 +14,7 @@ interface JobEnvironment {
 
 /** Starts every background job. Returns the function that stops them and resolves once they have ended. */
 export function startBackgroundJobs({ context }: JobEnvironment): () => Promise<void> {
-  const jobs: BackgroundJob[] = [createEntitlementJob(context)];
+  const jobs: BackgroundJob[] = [createEntitlementJob(context), createDerivedImageJob(context)];
   const runningJobs = jobs.map((job) => startBackgroundJob(context, job));
   return async () => {
     await Promise.all(runningJobs.map((job) => job.stop()));

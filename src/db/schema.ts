@@ -227,3 +227,14 @@ export const savedReports = sqliteTable('saved_reports', {
   findingCount: integer().notNull(),
   createdAt: integer().notNull(),
 });
+
+/** Local: one row for each thumbnail and report copy on disk, with what they were rendered from. */
+export const derivedImages = sqliteTable(
+  'derived_images',
+  {
+    key: text().primaryKey(),
+    filePath: text().notNull(),
+    shapes: text({ mode: 'json' }).$type<Shape[]>().notNull(),
+  },
+  (table) => [index('derived_images_file_path').on(table.filePath)],
+);

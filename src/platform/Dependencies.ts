@@ -6,6 +6,7 @@ import type { Billing } from './Billing';
 import type { Clock } from './Clock';
 import type { DatePickerProps } from './DatePicker';
 import type { FileStore } from './FileStore';
+import type { Graphics } from './Graphics';
 import type { Haptics } from './Haptics';
 import type { Locale } from './Locale';
 import type { Network } from './Network';
@@ -27,6 +28,7 @@ export interface Dependencies {
   DatePicker: ComponentType<DatePickerProps>;
   fileStore: FileStore;
   getLocale: () => Locale;
+  graphics: Graphics;
   haptics: Haptics;
   /** Records an error that no screen shows, such as the failure of a background job. */
   logError: (error: unknown) => void;

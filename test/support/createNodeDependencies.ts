@@ -9,6 +9,7 @@ import { createStandInShareSheet } from '../../dev/standIns/shareSheet';
 import type { Dependencies } from '../../src/platform/Dependencies';
 import type { Locale } from '../../src/platform/Locale';
 import { createNodeFileStore } from './nodeFileStore';
+import { createNodeGraphics } from './nodeGraphics';
 import { createNodePrinter } from './nodePrinter';
 import { openNodeSqlExecutor } from './nodeSqlExecutor';
 
@@ -45,6 +46,7 @@ export async function createNodeDependencies(containerDirectory: string, standIn
     DatePicker: standIns.datePicker.DatePicker,
     fileStore,
     getLocale: (): Locale => ({ languageTag: 'en-GB', regionCode: 'GB', uses24HourClock: true }),
+    graphics: await createNodeGraphics(),
     logError: (error: unknown): void => {
       console.error(error);
     },

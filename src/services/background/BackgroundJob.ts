@@ -10,6 +10,8 @@ export interface BackgroundJob {
   tables: readonly TableName[];
   runsOnForeground?: boolean;
   runsOnReconnect?: boolean;
+  /** Adds a trigger of the job's own. Returns the unsubscribe function. */
+  subscribe?: (scheduleRun: () => void) => () => void;
   /** The time between a trigger and its run. Triggers within it share one run. */
   delayMs?: number;
   /** A long run checks `signal` between steps. */
@@ -61,6 +63,7 @@ export function startBackgroundJob(context: ServiceContext, job: BackgroundJob):
       if (job.runsOnReconnect && isConnected) scheduleRun(0);
     }),
   ];
+  if (job.subscribe) unsubscribeFunctions.push(job.subscribe(scheduleRun));
   scheduleRun(0);
 
   return {
