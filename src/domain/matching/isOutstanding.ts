@@ -19,7 +19,7 @@ const NEGATIONS = createWordSet(`
 const DEFERRALS = createWordSet(`
   be need needs needing require requires requiring must should shall will would could may might yet
   await awaits awaiting waiting pending please pls ensure sure confirm check verify keep want wants
-  gonna gotta ill tb tbc due expect expected supposed scheduled
+  gonna gotta ill itll theyll tb tbc due expect expected supposed scheduled
 `);
 
 /** Words that cancel an earlier phrase of their own clause: "fixed incorrectly", "completed by Friday". */
@@ -34,7 +34,10 @@ const EXCEPTIONS = createWordSet(
 );
 
 const WEEKDAYS = createWordSet('monday tuesday wednesday thursday friday saturday sunday end');
-const NEGATIVE_ANSWERS = createWordSet('no not nope false n');
+const NEGATIVE_ANSWERS = createWordSet('no not nope false');
+
+const QUESTION_VERBS = createWordSet('is was has have are were');
+const PRONOUNS = createWordSet('it this that these they the');
 
 /** Status words that are also commands: "complete the sealant". */
 const IMPERATIVES = createWordSet('complete close clear finish');
@@ -46,6 +49,15 @@ function isCue(token: Token | undefined): boolean {
   return token !== undefined && (NEGATIONS.has(token.word) || DEFERRALS.has(token.word));
 }
 
+/** Dictation drops the question mark, so "is it fixed" is known by its word order. */
+function startsQuestion(tokens: readonly Token[], index: number): boolean {
+  return (
+    tokens[index - 1]?.boundary !== 'none' &&
+    QUESTION_VERBS.has(tokens[index]?.word ?? '') &&
+    PRONOUNS.has(tokens[index + 1]?.word ?? '')
+  );
+}
+
 function isCancelledBefore(tokens: readonly Token[], startIndex: number): boolean {
   let isSameClause = true;
   for (let index = startIndex - 1; index >= startIndex - MAX_SCAN_TOKENS; index -= 1) {
@@ -54,6 +66,8 @@ function isCancelledBefore(tokens: readonly Token[], startIndex: number): boolea
     // "Now" starts a new statement, as in "was not closing now fixed", unless a cue governs it.
     if (tokens[index + 1]?.word === 'now') return token.boundary === 'none' && isCue(token);
     if (token.word === 'but') return false;
+    if (startsQuestion(tokens, index)) return true;
+    if (token.word === 'percent') return tokens[index - 1]?.word !== '100';
     isSameClause &&= token.boundary === 'none';
     if (DEFERRALS.has(token.word) || (isSameClause && NEGATIONS.has(token.word))) return true;
   }

@@ -40,9 +40,10 @@ const BOUNDARIES = new Map<string, Boundary>([
 /** A number before one of these is a measurement: "bedroom 2 mm gap" does not name Bedroom 2. */
 const LENGTH_UNITS = new Set(['mm', 'cm', 'ft', 'inch', 'millimetre', 'millimeter', 'metre']);
 
-/** Splits `text` into the tokens that matching compares. A line break ends a sentence, and "&" is "and". */
+/** Splits `text` into the tokens that matching compares. A line break ends a sentence, and "&" and "%" are words. */
 export function tokenizeText(text: string): Token[] {
-  const lexemes = foldText(text.replace(/\n/g, ';').replace(/&/g, ' and ')).match(LEXEME) ?? [];
+  const lexemes =
+    foldText(text.replace(/\n/g, ';').replace(/&/g, ' and ').replace(/%/g, ' percent ')).match(LEXEME) ?? [];
   const tokens: Token[] = [];
   let index = 0;
   while (index < lexemes.length) {
