@@ -1,27 +1,29 @@
-import { updateSettings } from '../../db/queries/settings';
 import { hasErrorCode } from '../../domain/errors';
 import type { Entitlement } from '../../domain/plan';
 import type { StoreEntitlement } from '../../platform/Billing';
 import type { BackgroundJob } from '../background/BackgroundJob';
 import type { ServiceContext } from '../ServiceContext';
+import { changeSettings } from '../settings/changeSettings';
 import { getCachedEntitlement, setCachedEntitlement } from './entitlementCache';
 
 export type PurchaseOutcome = 'purchased' | 'restored' | 'cancelled' | 'pending' | 'nothingToRestore';
 
 /** Caches `answer`, unless `isOutdated` says that the cache holds a later one. */
-function recordAnswer(
+async function recordAnswer(
   context: ServiceContext,
   answer: StoreEntitlement,
   isOutdated: (cached: Entitlement | null) => boolean = () => false,
 ): Promise<void> {
-  return context.database.write(async (connection) => {
+  // The database's mutex serializes concurrent answers.
+  const hasPlanChanged = await context.database.read(async () => {
     const cached = await getCachedEntitlement(context);
-    if (isOutdated(cached)) return;
-    // This write also tells the queries and jobs that follow the settings that the plan has changed.
-    if (answer.isPro !== (cached?.isPro ?? false))
-      await updateSettings(connection, { hasUnseenLapse: !answer.isPro });
+    if (isOutdated(cached)) return false;
     await setCachedEntitlement(context, { ...answer, checkedAt: context.clock.getTime() });
+    return answer.isPro !== (cached?.isPro ?? false);
   });
+  // This write also notifies the queries and jobs that follow the settings. Its failure must not fail a purchase.
+  if (hasPlanChanged)
+    await changeSettings(context, { hasUnseenLapse: !answer.isPro }).catch(context.logError);
 }
 
 /** Asks the store. When it is unavailable, the cached entitlement continues to apply, however old. */
