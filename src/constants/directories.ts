@@ -1,5 +1,7 @@
 /** Directories of the file store, relative to the document directory. */
 export const DIRECTORIES = {
+  /** Where expo-sqlite keeps the database and its write-ahead log, on both platforms. */
+  database: 'SQLite',
   /** Immutable originals that records name. Everything below it is backed up and synced. */
   media: 'media',
   photos: 'media/photos',

@@ -21,4 +21,6 @@ export const LIMITS = {
   transcriptionAttempts: 3,
   activeVisitIdleHours: 12,
   recentlyDeletedDays: 30,
+  purgeGraceDays: 7,
+  backupPromptDays: 14,
 } as const;

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { Draft, PinnedFields } from '../domain/draft';
 import {
@@ -13,6 +13,7 @@ import {
   type ReportSection,
   type Shape,
 } from '../domain/records';
+import { PURGE_KINDS } from '../domain/retention';
 
 export * from './syncSchema';
 
@@ -206,6 +207,7 @@ export const settings = sqliteTable('settings', {
   captureCount: integer().notNull().default(0),
   hasUnseenLapse: integer({ mode: 'boolean' }).notNull().default(false),
   lastBackupAt: integer(),
+  lastMediaScanAt: integer(),
   activeVisitId: text(),
   activeVisitUsedAt: integer(),
   pinnedFields: text({ mode: 'json' }).$type<PinnedFields>(),
@@ -237,4 +239,15 @@ export const derivedImages = sqliteTable(
     shapes: text({ mode: 'json' }).$type<Shape[]>().notNull(),
   },
   (table) => [index('derived_images_file_path').on(table.filePath)],
+);
+
+/** Local: what the purge job will remove after its grace period. For a file, `id` is its path. */
+export const purgeMarks = sqliteTable(
+  'purge_marks',
+  {
+    kind: text({ enum: PURGE_KINDS }).notNull(),
+    id: text().notNull(),
+    markedAt: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.kind, table.id] })],
 );

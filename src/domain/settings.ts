@@ -13,6 +13,8 @@ export interface Settings {
   /** True from when the store reports that Pro has ended until the user closes the notice. */
   hasUnseenLapse: boolean;
   lastBackupAt: number | null;
+  /** When the purge job last looked for media that nothing names. */
+  lastMediaScanAt: number | null;
   /** The visit last started or captured into. `getActiveVisit` decides whether it still applies. */
   activeVisitId: string | null;
   activeVisitUsedAt: number | null;

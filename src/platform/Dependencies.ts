@@ -2,9 +2,12 @@ import type { ComponentType } from 'react';
 
 import type { AppLifecycle } from './AppLifecycle';
 import type { AppLockDevice } from './AppLockDevice';
+import type { Archiver } from './Archiver';
 import type { Billing } from './Billing';
 import type { Clock } from './Clock';
 import type { DatePickerProps } from './DatePicker';
+import type { DirectoryPicker } from './DirectoryPicker';
+import type { DocumentPicker } from './DocumentPicker';
 import type { FileStore } from './FileStore';
 import type { Graphics } from './Graphics';
 import type { Haptics } from './Haptics';
@@ -20,12 +23,15 @@ import type { SqlExecutor } from './SqlExecutor';
 export interface Dependencies {
   appLifecycle: AppLifecycle;
   appLock: AppLockDevice;
+  archiver: Archiver;
   billing: Billing;
   clock: Clock;
   /** Returns a new UUID. */
   createId: () => string;
   /** The system picker. It is open for as long as it is mounted. */
   DatePicker: ComponentType<DatePickerProps>;
+  directoryPicker: DirectoryPicker;
+  documentPicker: DocumentPicker;
   fileStore: FileStore;
   getLocale: () => Locale;
   graphics: Graphics;

@@ -1,15 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { mkdirSync } from 'node:fs';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 
+import { createStandInArchiver } from '../../dev/standIns/archiver';
 import { createSharedStandIns } from '../../dev/standIns/createSharedStandIns';
 import { createStandInDatePicker } from '../../dev/standIns/datePicker';
 import { createMemoryStorage } from '../../dev/standIns/keyValueStorage';
 import { createStandInShareSheet } from '../../dev/standIns/shareSheet';
+import { DIRECTORIES } from '../../src/constants/directories';
 import type { Dependencies } from '../../src/platform/Dependencies';
 import type { Locale } from '../../src/platform/Locale';
 import { createNodeFileStore } from './nodeFileStore';
 import { createNodeGraphics } from './nodeGraphics';
+import { createNodeDirectoryPicker, createNodeDocumentPicker } from './nodePickers';
 import { createNodePrinter } from './nodePrinter';
 import { openNodeSqlExecutor } from './nodeSqlExecutor';
 
@@ -36,14 +39,17 @@ export type NodeStandIns = ReturnType<typeof createNodeStandIns>;
 export async function createNodeDependencies(containerDirectory: string, standIns = createNodeStandIns()) {
   const documentDirectory = join(containerDirectory, 'documents');
   const cacheDirectory = join(containerDirectory, 'cache');
-  const databasePath = join(containerDirectory, 'snagwren.db');
-  mkdirSync(documentDirectory, { recursive: true });
+  const databasePath = join(documentDirectory, DIRECTORIES.database, 'snagwren.db');
+  mkdirSync(dirname(databasePath), { recursive: true });
   mkdirSync(cacheDirectory, { recursive: true });
   const fileStore = standIns.disk.wrapFileStore(createNodeFileStore(documentDirectory));
 
   const dependencies = {
+    archiver: createStandInArchiver(fileStore),
     createId: (): string => randomUUID(),
     DatePicker: standIns.datePicker.DatePicker,
+    directoryPicker: createNodeDirectoryPicker(documentDirectory),
+    documentPicker: createNodeDocumentPicker(),
     fileStore,
     getLocale: (): Locale => ({ languageTag: 'en-GB', regionCode: 'GB', uses24HourClock: true }),
     graphics: await createNodeGraphics(),

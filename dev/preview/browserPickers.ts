@@ -1,0 +1,31 @@
+import type { DirectoryPicker } from '../../src/platform/DirectoryPicker';
+import type { DocumentPicker } from '../../src/platform/DocumentPicker';
+import type { FileStore } from '../../src/platform/FileStore';
+import type { ShareSheet } from '../../src/platform/ShareSheet';
+
+export const browserDocumentPicker: DocumentPicker = {
+  pickDocument: () =>
+    new Promise((resolve) => {
+      const input = document.createElement('input');
+      input.type = 'file';
+      input.oninput = input.oncancel = () => {
+        const file = input.files?.[0];
+        resolve(file ? { uri: URL.createObjectURL(file), size: file.size } : null);
+      };
+      input.click();
+    }),
+};
+
+/** Always picks the browser's downloads, where the preview's share sheet also puts a file. */
+export function createBrowserDirectoryPicker(fileStore: FileStore, shareSheet: ShareSheet): DirectoryPicker {
+  return {
+    pickDirectory: async () => ({
+      copyFile: (path) =>
+        shareSheet.shareFile({
+          uri: fileStore.getUri(path),
+          fileName: path.slice(path.lastIndexOf('/') + 1),
+          mimeType: 'application/octet-stream',
+        }),
+    }),
+  };
+}

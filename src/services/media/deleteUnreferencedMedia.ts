@@ -1,0 +1,22 @@
+import { getUnreferencedPaths } from '../../db/queries/mediaPaths';
+import { forEachYielding } from '../background/forEachYielding';
+import type { ServiceContext } from '../ServiceContext';
+
+/**
+ * Deletes those of `paths` that no record or draft names. The caller holds the media lock. A failure is logged
+ * and not thrown: the caller's change is already decided, and the purge job finds the files again.
+ */
+export async function deleteUnreferencedMedia(
+  context: ServiceContext,
+  paths: readonly string[],
+): Promise<void> {
+  if (paths.length === 0) return;
+  try {
+    const unreferencedPaths = await context.database.read((connection) =>
+      getUnreferencedPaths(connection, paths),
+    );
+    await forEachYielding(unreferencedPaths, (path) => context.fileStore.deletePath(path));
+  } catch (error) {
+    context.logError(error);
+  }
+}
