@@ -27,6 +27,8 @@ test.each([
   ['a Markdown table', '| Name | Keywords |\n|---|---|\n| Kitchen | sink, hob |\n| Hall | |'],
   ['a quoted mail with a heading', '> Ground floor:\n> 1. Kitchen: sink, hob\n> 2) Hall'],
   ['a word processor’s bullets', '\uf0b7\tKitchen: sink, hob\no\tHall'],
+  ['Markdown emphasis in a code fence', '```\n- **Kitchen**: sink, hob\n- Hall\n```'],
+  ['CSV with a tab inside a cell', 'Kitchen,"sink\thob"\nHall'],
   ['checkboxes', '- [ ] Kitchen: sink; hob\n☑ Hall'],
   ['a name repeated with more keywords', 'Kitchen\tsink\nHall\nkitchen\thob; Sinks'],
 ])('reads %s', (_, text) => {

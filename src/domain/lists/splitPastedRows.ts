@@ -7,6 +7,9 @@ export type CommaMode = 'items' | 'keywords' | 'name';
 const LIST_MARKERS =
   /^[ \t]*(?:(?:[>•◦‣⁃∙·●○▪■□☐☑☒✓✔➢→\uf0a7\uf0b7]\ufe0f?|[-*+–—](?!\d)|\[[ xX]?\]|o(?=\t)|(?:\(?\d{1,3}[.)]|\(?[a-z]\))(?=[ \t]))[ \t]*)+/gm;
 
+const CODE_FENCES = /^ *```.*$/gm;
+const BOLD_TEXT = /\*\*([^*\n]+)\*\*/g;
+const QUOTED_CELLS = /"[^"\n]*"/g;
 const TABLE_BARS = /^ *\|.*\| *$/gm;
 const SEPARATOR_HINT = /^"?sep=.*\n/i;
 
@@ -16,6 +19,8 @@ function normalizeLines(text: string): string {
     .replace(/[\ufeff\u200b]/g, '')
     .replace(/\u00a0/g, ' ')
     .replace(SEPARATOR_HINT, '')
+    .replace(CODE_FENCES, '')
+    .replace(BOLD_TEXT, '$1')
     .replace(TABLE_BARS, (line) => line.trim().slice(1, -1).replace(/\|/g, '\t'))
     .replace(LIST_MARKERS, '');
 }
@@ -23,13 +28,13 @@ function normalizeLines(text: string): string {
 /** Returns the likeliest mode for `text`, or null when it has columns or no comma, so the mode has no effect. */
 export function guessCommaMode(text: string): CommaMode | null {
   const lines = normalizeLines(text);
-  if (lines.includes('\t') || !/[,;]/.test(lines)) return null;
+  if (lines.replace(QUOTED_CELLS, '').includes('\t') || !/[,;]/.test(lines)) return null;
   return /\n|: ./.test(lines.trim()) ? 'keywords' : 'items';
 }
 
 /** Returns the comma or semicolon that comes first in the most lines. */
 function getCommonSeparator(lines: string): string {
-  const separators = lines.split('\n').flatMap((line) => /[,;]/.exec(line.replace(/"[^"]*"/g, '')) ?? []);
+  const separators = lines.split('\n').flatMap((line) => /[,;]/.exec(line.replace(QUOTED_CELLS, '')) ?? []);
   const semicolonCount = separators.filter((separator) => separator === ';').length;
   return semicolonCount > separators.length / 2 ? ';' : ',';
 }
