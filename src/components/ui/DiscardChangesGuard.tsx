@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
-import { ConfirmSheet } from './ConfirmSheet';
+import { DiscardChangesSheet } from './DiscardChangesSheet';
 
 interface DiscardChangesGuardProps {
   hasChanges: boolean;
@@ -9,23 +9,16 @@ interface DiscardChangesGuardProps {
 }
 
 /** Asks before the screen is left by any means (button, swipe, Android back) while `hasChanges` is true. */
-export function DiscardChangesGuard({
-  hasChanges,
-  message = 'What you changed here has not been saved.',
-}: DiscardChangesGuardProps): ReactElement | null {
+export function DiscardChangesGuard({ hasChanges, message }: DiscardChangesGuardProps): ReactElement | null {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
 
   if (blockedAction === null) return null;
   return (
-    <ConfirmSheet
-      title="Discard your changes?"
+    <DiscardChangesSheet
       message={message}
-      confirmLabel="Discard changes"
-      cancelLabel="Keep editing"
-      isDestructive
-      onConfirm={() => {
+      onDiscard={() => {
         setBlockedAction(null);
         navigation.dispatch(blockedAction);
       }}

@@ -7,7 +7,7 @@ import { IN_PROGRESS, MONITOR, OPEN, SIGNED_OFF } from './statuses';
 const NO_ACCESS = `no entry, no response, no answer, not accessible, inaccessible, access denied, access refused,
   denied access, refused access, entry denied, entry refused, denied entry, refused entry, gain entry, gain access,
   unable to, could not access, could not inspect, not inspected, unverified, not verified, nobody home,
-  no one home, refused to answer, refused to allow, locked out, reinspection`;
+  no one home, refused to answer, refused to allow, locked out, refuse entry, verify detectors, reinspection`;
 
 const PERMITS = `without permit, without a permit, no permit, obtain permit, obtain a permit, building permit,
   permit expired, unpermitted, unauthorised, unauthorized, illegal, planning permission, building control,

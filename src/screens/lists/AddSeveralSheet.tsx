@@ -6,6 +6,7 @@ import { AppText } from '../../components/ui/AppText';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { ButtonRow } from '../../components/ui/ButtonRow';
+import { DiscardChangesSheet } from '../../components/ui/DiscardChangesSheet';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { Sheet } from '../../components/ui/Sheet';
 import { TextField } from '../../components/ui/TextField';
@@ -20,7 +21,6 @@ import type { ListItem, ListKind } from '../../domain/records';
 import { useServiceMutation } from '../../hooks/useServiceMutation';
 import { useToast } from '../../hooks/useToast';
 import { createListItems } from '../../services/lists/editListItems';
-import { DiscardSheet } from './DiscardSheet';
 import { PastedItemRow } from './PastedItemRow';
 
 const COMMA_OPTIONS = [
@@ -156,7 +156,7 @@ export function AddSeveralSheet({
           />
         )}
       </Sheet>
-      {isDiscarding && <DiscardSheet onDiscard={onClose} onClose={() => setIsDiscarding(false)} />}
+      {isDiscarding && <DiscardChangesSheet onDiscard={onClose} onClose={() => setIsDiscarding(false)} />}
     </>
   );
 }

@@ -1,11 +1,11 @@
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
-import List from 'lucide-react-native/icons/list';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 
+import { LIST_KIND_ICONS } from '../../components/lists/listKindIcons';
 import { AppText } from '../../components/ui/AppText';
 import { Banner } from '../../components/ui/Banner';
 import { Chip } from '../../components/ui/Chip';
@@ -54,7 +54,7 @@ export function ItemList({
     return (
       <ScrollBody contentStyle={styles.empty}>
         <EmptyState
-          icon={List}
+          icon={LIST_KIND_ICONS[kind]}
           message={`No ${plural} yet.`}
           detail="Add your own, or start from a template."
           action={{ label: 'Apply template', icon: LayoutTemplate, onPress: onApplyTemplate }}

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/ui/Button';
 import { ButtonRow } from '../../components/ui/ButtonRow';
+import { DiscardChangesSheet } from '../../components/ui/DiscardChangesSheet';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Sheet } from '../../components/ui/Sheet';
 import { SwitchRow } from '../../components/ui/SwitchRow';
@@ -17,7 +18,6 @@ import { useServiceMutation } from '../../hooks/useServiceMutation';
 import { createListItem, updateListItem } from '../../services/lists/editListItems';
 import { ColorPicker } from './ColorPicker';
 import { DeleteItemSheet } from './DeleteItemSheet';
-import { DiscardSheet } from './DiscardSheet';
 import { SharedKeywordBanner } from './SharedKeywordBanner';
 
 interface ListItemSheetProps {
@@ -134,7 +134,7 @@ export function ListItemSheet({
         <ColorPicker value={form.color} onChange={(color) => changeForm({ color })} />
       </Sheet>
       {confirmation === 'discard' && (
-        <DiscardSheet onDiscard={onClose} onClose={() => setConfirmation(null)} />
+        <DiscardChangesSheet onDiscard={onClose} onClose={() => setConfirmation(null)} />
       )}
       {confirmation === 'delete' && item && (
         <DeleteItemSheet item={item} onDeleted={onClose} onClose={() => setConfirmation(null)} />
