@@ -9,9 +9,12 @@ import { useSettings } from '../hooks/useSettings';
 import { AboutScreen } from '../screens/about/AboutScreen';
 import { LicensesScreen } from '../screens/about/LicensesScreen';
 import { PrivacyScreen } from '../screens/about/PrivacyScreen';
+import { FindingDetailScreen } from '../screens/finding/FindingDetailScreen';
 import { ListsScreen } from '../screens/lists/ListsScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
+import { VisitDetailScreen } from '../screens/visits/VisitDetailScreen';
+import { VisitFormScreen } from '../screens/visits/VisitFormScreen';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -35,6 +38,9 @@ export function RootNavigator(): ReactElement {
           >
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+            <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
+            <Stack.Screen name="VisitForm" component={VisitFormScreen} />
+            <Stack.Screen name="FindingDetail" component={FindingDetailScreen} />
             <Stack.Screen name="Paywall" component={PaywallScreen} />
             <Stack.Screen name="About" component={AboutScreen} />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />

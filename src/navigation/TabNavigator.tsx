@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { LapseNotice } from '../components/billing/LapseNotice';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { VisitsScreen } from '../screens/visits/VisitsScreen';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
 
@@ -12,6 +13,7 @@ export function TabNavigator(): ReactElement {
   return (
     <>
       <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+        <Tab.Screen name="Visits" component={VisitsScreen} />
         <Tab.Screen name="Settings" component={SettingsScreen} />
       </Tab.Navigator>
       <LapseNotice />
