@@ -7,15 +7,13 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { AppProviders } from './AppProviders';
 import { ErrorBoundary } from './components/ErrorBoundary';
-import { ErrorState } from './components/ui/ErrorState';
-import { Screen } from './components/ui/Screen';
 import { SheetProvider } from './components/ui/SheetProvider';
 import { ToastHost } from './components/ui/ToastHost';
 import { FONT_ASSETS } from './constants/fonts';
-import { getUserMessage } from './domain/errors';
 import { useStartup } from './hooks/useStartup';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Dependencies } from './platform/Dependencies';
+import { DatabaseFailureScreen } from './screens/backup/DatabaseFailureScreen';
 import { AppLockGate } from './screens/lock/AppLockGate';
 
 export function App({ dependencies }: { dependencies: Dependencies }): ReactElement | null {
@@ -30,12 +28,13 @@ export function App({ dependencies }: { dependencies: Dependencies }): ReactElem
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           {startup.status === 'failed' ? (
-            <Screen>
-              <ErrorState
-                message={getUserMessage(startup.error, 'Couldn’t open your data.')}
+            <SheetProvider>
+              <DatabaseFailureScreen
+                dependencies={dependencies}
+                error={startup.error}
                 onRetry={startup.retry}
               />
-            </Screen>
+            </SheetProvider>
           ) : (
             <AppProviders context={startup.context}>
               <AppLockGate>

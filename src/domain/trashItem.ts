@@ -18,7 +18,7 @@ interface TrashedVisit extends TrashedRecord {
 interface TrashedFinding extends TrashedRecord {
   entity: 'finding';
   sequenceNumber: number;
-  note: string | null;
+  title: string;
   isVisitDeleted: boolean;
   firstPhoto: AnnotatedPhoto | null;
 }

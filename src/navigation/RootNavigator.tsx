@@ -9,12 +9,15 @@ import { useSettings } from '../hooks/useSettings';
 import { AboutScreen } from '../screens/about/AboutScreen';
 import { LicensesScreen } from '../screens/about/LicensesScreen';
 import { PrivacyScreen } from '../screens/about/PrivacyScreen';
+import { ExportBackupScreen } from '../screens/backup/ExportBackupScreen';
+import { RestoreBackupScreen } from '../screens/backup/RestoreBackupScreen';
 import { FindingDetailScreen } from '../screens/finding/FindingDetailScreen';
 import { ListsScreen } from '../screens/lists/ListsScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { VisitDetailScreen } from '../screens/visits/VisitDetailScreen';
 import { VisitFormScreen } from '../screens/visits/VisitFormScreen';
+import { RecentlyDeletedScreen } from '../screens/trash/RecentlyDeletedScreen';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -46,6 +49,9 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Privacy" component={PrivacyScreen} />
             <Stack.Screen name="Licenses" component={LicensesScreen} />
             <Stack.Screen name="Lists" component={ListsScreen} />
+            <Stack.Screen name="ExportBackup" component={ExportBackupScreen} />
+            <Stack.Screen name="RestoreBackup" component={RestoreBackupScreen} />
+            <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
           </Stack.Navigator>
         </NavigationContainer>
       )}

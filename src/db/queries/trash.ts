@@ -1,12 +1,15 @@
 /** Recently deleted: the visits and findings whose `trashedAt` is set. */
 import { and, desc, eq, isNotNull, lte, ne, not, sql, type SQL } from 'drizzle-orm';
 
+import { getFindingTitle } from '../../domain/findingSummary';
+import { groupBy } from '../../domain/groupBy';
 import type { PurgeKind } from '../../domain/retention';
 import type { TrashItem } from '../../domain/trashItem';
 import { isOneOf } from '../conditions';
 import type { Connection } from '../Database';
 import { findings, photos, purgeMarks, reinspectionResults, visits, voiceNotes } from '../schema';
 import { getFindingPhotos } from './photos';
+import { getVoiceNotes } from './voiceNotes';
 
 const IS_TRASHED_VISIT = and(isNotNull(visits.deletedAt), isNotNull(visits.trashedAt));
 const IS_TRASHED_FINDING = and(isNotNull(findings.deletedAt), isNotNull(findings.trashedAt));
@@ -42,7 +45,8 @@ async function getTrashedFindings(connection: Connection, limit: number): Promis
     .select({
       id: findings.id,
       sequenceNumber: findings.sequenceNumber,
-      note: sql<string | null>`substr(coalesce(${findings.text}, ${findings.transcript}), 1, 200)`,
+      text: findings.text,
+      transcript: findings.transcript,
       visitName: visits.name,
       visitDeletedAt: visits.deletedAt,
       trashedAt: sql<number>`${findings.trashedAt}`,
@@ -54,15 +58,26 @@ async function getTrashedFindings(connection: Connection, limit: number): Promis
     .where(and(IS_TRASHED_FINDING, not(IS_DELETED_WITH_VISIT)))
     .orderBy(desc(findings.trashedAt), desc(findings.sequenceNumber), findings.id)
     .limit(limit);
-  const findingPhotos = await getFindingPhotos(
-    connection,
-    rows.map(({ id }) => id),
+  const findingIds = rows.map(({ id }) => id);
+  const photosByFinding = groupBy(
+    await getFindingPhotos(connection, findingIds),
+    ({ findingId }) => findingId,
   );
-  return rows.map(({ visitDeletedAt, ...row }) => ({
+  const voiceNotesByFinding = groupBy(
+    await getVoiceNotes(connection, findingIds),
+    ({ findingId }) => findingId,
+  );
+  return rows.map(({ text, transcript, visitDeletedAt, ...row }) => ({
     ...row,
     entity: 'finding',
+    title: getFindingTitle({
+      text,
+      transcript,
+      photoCount: photosByFinding.get(row.id)?.length ?? 0,
+      voiceNoteSeconds: voiceNotesByFinding.get(row.id)?.[0]?.durationSec ?? null,
+    }),
     isVisitDeleted: visitDeletedAt !== null,
-    firstPhoto: findingPhotos.find(({ findingId }) => findingId === row.id) ?? null,
+    firstPhoto: photosByFinding.get(row.id)?.[0] ?? null,
   }));
 }
 

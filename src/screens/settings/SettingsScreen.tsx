@@ -5,6 +5,7 @@ import { RowGroup } from '../../components/ui/RowGroup';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollBody } from '../../components/ui/ScrollBody';
 import { AboutRow } from './AboutRow';
+import { BackupPrompt, BackupRows } from './BackupRows';
 import { ListsRow } from './ListsRow';
 import { AppLockRow } from './AppLockRow';
 import { PlanCard } from './PlanCard';
@@ -16,10 +17,12 @@ export function SettingsScreen(): ReactElement {
       <LargeTitleHeader title="Settings" />
       <ScrollBody>
         <PlanCard />
+        <BackupPrompt />
         <RowGroup title="Your work">
           <ListsRow />
         </RowGroup>
         <RowGroup title="Your data">
+          <BackupRows />
           <AppLockRow />
         </RowGroup>
         <RowGroup title="Snagwren">

@@ -6,9 +6,18 @@ import { assertFreeSpace } from './assertFreeSpace';
 import type { TaskOptions } from './progress';
 import { estimateArchiveBytes, EXPORT_DIRECTORY, writeArchive, type ArchiveFile } from './writeArchive';
 
+/** The App Lock setting is in the database, so the export asks whether or not it was on. */
+async function assertDeviceOwner({ appLock }: Dependencies): Promise<void> {
+  if (!(await appLock.hasPasscode()) || (await appLock.authenticateUser('Export your files'))) return;
+  throw new AppError('notAuthenticated', 'authenticateUser returned false', {
+    userMessage: 'Unlock with your face, fingerprint or passcode to export the files.',
+  });
+}
+
 /** Zips the database files and the media as they are, for when the database cannot be opened. */
 export async function exportRawFiles(dependencies: Dependencies, options: TaskOptions): Promise<ArchiveFile> {
   const { clock, fileStore } = dependencies;
+  await assertDeviceOwner(dependencies);
   await fileStore.deletePath(EXPORT_DIRECTORY);
   const databaseEntries = await fileStore.listDirectory(DIRECTORIES.database);
   const paths = [

@@ -1,4 +1,5 @@
 import { getReferencedPaths } from '../../db/queries/mediaPaths';
+import { getSettings } from '../../db/queries/settings';
 import { getEntryPath, type BackupFile } from '../../domain/backup/format';
 import { renameMedia } from '../../domain/backup/renameMedia';
 import { forEachYielding } from '../background/forEachYielding';
@@ -11,6 +12,10 @@ import { replaceRecords } from './replaceRecords';
 import { discardStagedBackup, type StagedBackup } from './stageBackup';
 
 const MOVE_PROGRESS_SHARE = 0.5;
+
+export interface RestoreResult {
+  wasSyncOn: boolean;
+}
 
 /**
  * Moves a staged file into the media directory, and returns its path there. An existing file is never
@@ -36,12 +41,13 @@ export function restoreBackup(
   context: ServiceContext,
   backup: StagedBackup,
   onProgress: (fraction: number) => void,
-): Promise<void> {
+): Promise<RestoreResult> {
   const { manifest, dump, rootPrefix } = backup;
   return runWithMediaLock(context, async () => {
     const newPaths = new Map<string, string>();
     const restoredPaths: string[] = [];
     try {
+      const { syncOn } = await context.database.read(getSettings);
       const previousPaths = await context.database.read(getReferencedPaths);
       await forEachYielding(
         manifest.files,
@@ -58,6 +64,7 @@ export function restoreBackup(
       );
       notifyMediaArrival(context);
       await deleteUnreferencedMedia(context, [...previousPaths]);
+      return { wasSyncOn: syncOn };
     } catch (error) {
       await deleteUnreferencedMedia(context, restoredPaths);
       throw error;

@@ -1,0 +1,2 @@
+export const EXPORT_TITLE = 'Export backup';
+export const RESTORE_TITLE = 'Restore backup';
