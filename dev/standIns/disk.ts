@@ -1,7 +1,7 @@
 import type { FileStore } from '../../src/platform/FileStore';
 import type { SqlExecutor } from '../../src/platform/SqlExecutor';
 
-export const DEFAULT_FREE_BYTES = 32 * 1024 ** 3;
+const DEFAULT_FREE_BYTES = 32 * 1024 ** 3;
 const WRITE_STATEMENT_PATTERN = /^\s*(insert|update|delete|replace)\b/i;
 
 /** Simulates a low or full disk for the file store and the database that it wraps. */

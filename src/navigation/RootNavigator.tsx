@@ -18,6 +18,7 @@ import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { VisitDetailScreen } from '../screens/visits/VisitDetailScreen';
 import { VisitFormScreen } from '../screens/visits/VisitFormScreen';
 import { RecentlyDeletedScreen } from '../screens/trash/RecentlyDeletedScreen';
+import { navigationRef } from './navigationRef';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -34,7 +35,7 @@ export function RootNavigator(): ReactElement {
   return (
     <QueryBoundary query={settingsQuery}>
       {(settings) => (
-        <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
+        <NavigationContainer ref={navigationRef} theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
           <Stack.Navigator
             initialRouteName={settings.isOnboarded ? 'Tabs' : 'Onboarding'}
             screenOptions={{ headerShown: false, animation }}

@@ -1,0 +1,12 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+require('tsx/cjs');
+
+const { createPreviewMiddleware } = require('./server/previewMiddleware.ts');
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [path.resolve(__dirname, '..')];
+config.server.enhanceMiddleware = (metroMiddleware) => createPreviewMiddleware(metroMiddleware);
+
+module.exports = config;

@@ -1,0 +1,122 @@
+import { PHOTO } from './photoIndexes';
+import type { VisitSeed } from './seedVisits';
+
+export const EARLIER_VISITS: VisitSeed[] = [
+  {
+    id: 'roof-survey',
+    name: 'Roof survey',
+    site: 'Fairview House',
+    clientName: 'Fairview Estates',
+    daysAgo: 3,
+    findings: [
+      {
+        text: 'Two slates slipped, battens exposed',
+        area: 'Roof',
+        status: 'Open',
+        owner: 'Roofer',
+        category: 'Roofing',
+        isCritical: true,
+        dueInDays: -2,
+        photoIndexes: [PHOTO.slates],
+      },
+      {
+        text: 'Lead flashing lifted at the chimney',
+        area: 'Roof',
+        status: 'In progress',
+        owner: 'Roofer',
+        category: 'Roofing',
+        dueInDays: 10,
+      },
+      {
+        text: 'Rear gutter blocked with moss',
+        area: 'Roof',
+        status: 'Signed off',
+        owner: 'Roofer',
+        category: 'Gutters & drains',
+      },
+      {
+        text: 'Insulation damp below the valley',
+        area: 'Loft',
+        status: 'Open',
+        owner: 'Main contractor',
+        category: 'Damp & insulation',
+      },
+      {
+        text: 'Ridge mortar cracked at the gable end',
+        area: 'Roof',
+        status: 'Open',
+        owner: 'Bricklayer',
+        category: 'Masonry & cladding',
+      },
+    ],
+  },
+  {
+    id: 'safety-walk',
+    name: 'Monthly safety walk',
+    site: 'South Terminal',
+    clientName: 'Terminal Facilities',
+    daysAgo: 6,
+    findings: [
+      {
+        text: 'Fire exit blocked by deliveries',
+        area: 'Hallway',
+        status: 'Signed off',
+        owner: 'Main contractor',
+        category: 'Fire safety',
+        photoIndexes: [PHOTO.exit],
+      },
+      {
+        text: 'Handrail loose on the half landing',
+        area: 'Stairs',
+        status: 'Signed off',
+        owner: 'Carpenter',
+        category: 'Joinery',
+      },
+      {
+        text: 'Extension lead trailing across the walkway',
+        area: 'Office',
+        status: 'Signed off',
+        owner: 'Electrician',
+        category: 'Electrical',
+      },
+    ],
+  },
+  {
+    id: 'condition-survey',
+    name: 'Condition survey',
+    site: 'Mill Lane',
+    clientName: 'Mill Lane Lettings',
+    daysAgo: 24,
+    findings: [
+      {
+        text: 'Window frame rotten at the sill',
+        area: 'Exterior',
+        status: 'Open',
+        owner: 'Carpenter',
+        category: 'Windows & glazing',
+        photoIndexes: [PHOTO.window],
+      },
+      {
+        text: 'Pointing eroded on the north wall',
+        area: 'Exterior',
+        status: 'Open',
+        owner: 'Bricklayer',
+        category: 'Masonry & cladding',
+      },
+      {
+        text: 'Extractor fan noisy and slow to start',
+        area: 'Kitchen',
+        status: 'In progress',
+        owner: 'Heating engineer',
+        category: 'Heating & ventilation',
+      },
+      {
+        text: 'Garage door will not lock',
+        area: 'Garage',
+        status: 'Signed off',
+        owner: 'Carpenter',
+        category: 'Doors & locks',
+      },
+    ],
+  },
+];

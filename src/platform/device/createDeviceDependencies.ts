@@ -1,0 +1,50 @@
+import { randomUUID } from 'expo-crypto';
+
+import type { Dependencies } from '../Dependencies';
+import { deviceAppLifecycle } from './deviceAppLifecycle';
+import { deviceAppLock } from './deviceAppLock';
+import { deviceArchiver } from './deviceArchiver';
+import { DeviceDatePicker } from './DeviceDatePicker';
+import { deviceDirectoryPicker } from './deviceDirectoryPicker';
+import { deviceDocumentPicker } from './deviceDocumentPicker';
+import { deviceFileStore } from './deviceFileStore';
+import { deviceGraphics } from './deviceGraphics';
+import { createDeviceHaptics } from './deviceHaptics';
+import { getDeviceLocale } from './deviceLocale';
+import { createDeviceNetwork } from './deviceNetwork';
+import { devicePermissions } from './devicePermissions';
+import { createDevicePrinter } from './devicePrinter';
+import { deviceSecureStore } from './deviceSecureStore';
+import { deviceShareSheet } from './deviceShareSheet';
+import { openDeviceSqlExecutor } from './deviceSqlExecutor';
+import { unavailableBilling } from './unavailableBilling';
+
+/** Writes to the system log only: nothing leaves the phone. */
+function logError(error: unknown): void {
+  console.error(error);
+}
+
+export function createDeviceDependencies(): Dependencies {
+  return {
+    appLifecycle: deviceAppLifecycle,
+    appLock: deviceAppLock,
+    archiver: deviceArchiver,
+    billing: unavailableBilling,
+    clock: { getTime: () => Date.now() },
+    createId: randomUUID,
+    DatePicker: DeviceDatePicker,
+    directoryPicker: deviceDirectoryPicker,
+    documentPicker: deviceDocumentPicker,
+    fileStore: deviceFileStore,
+    getLocale: getDeviceLocale,
+    graphics: deviceGraphics,
+    haptics: createDeviceHaptics(logError),
+    logError,
+    network: createDeviceNetwork(),
+    openSqlExecutor: openDeviceSqlExecutor,
+    permissions: devicePermissions,
+    printer: createDevicePrinter(),
+    secureStore: deviceSecureStore,
+    shareSheet: deviceShareSheet,
+  };
+}

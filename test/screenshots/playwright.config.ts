@@ -1,0 +1,9 @@
+import { defineConfig } from '@playwright/test';
+
+import baseConfig from '../../playwright.config';
+
+export default defineConfig({
+  ...baseConfig,
+  testDir: __dirname,
+  use: { ...baseConfig.use, contextOptions: { reducedMotion: 'reduce' } },
+});
