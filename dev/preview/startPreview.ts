@@ -3,6 +3,7 @@ import { createElement } from 'react';
 
 import { App } from '../../src/App';
 import { navigationRef } from '../../src/navigation/navigationRef';
+import { grantPro } from '../billing.fake';
 import { renderControlPanel } from './controlPanel';
 import { createPreviewDependencies, type PreviewDependencies } from './createPreviewDependencies';
 import { clearPreviewStorage, previewStorage, scenarioName, storageNamespace } from './previewStorage';
@@ -47,6 +48,7 @@ export async function startPreview(): Promise<void> {
   persistClockOffset(dependencies);
   renderControlPanel(dependencies);
   if (unseededScenario !== null) await seedScenario(dependencies, unseededScenario);
+  if (new URLSearchParams(location.search).get('plan') === 'pro') await grantPro(dependencies);
   window.snagwren = { ...dependencies, navigation: navigationRef };
   registerRootComponent(() => createElement(App, { dependencies }));
 }
