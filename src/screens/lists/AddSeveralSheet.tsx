@@ -131,7 +131,6 @@ export function AddSeveralSheet({
           <View style={styles.preview}>
             <FlashList
               data={rows}
-              tabIndex={0}
               contentContainerStyle={styles.rows}
               ListHeaderComponent={previewHeader}
               maintainVisibleContentPosition={{ disabled: true }}
