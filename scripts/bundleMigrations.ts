@@ -1,11 +1,6 @@
 /** Writes drizzle-kit's SQL files as one JSON module, which Metro and Jest can both import. */
 import { writeFileSync } from 'node:fs';
 
-import { readMigrationFiles } from 'drizzle-orm/migrator';
+import { readMigrationStatements, STATEMENTS_PATH } from './migrationFiles';
 
-const MIGRATIONS_DIRECTORY = 'src/db/migrations';
-
-const migrations = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIRECTORY }).map((migration) =>
-  migration.sql.map((statement) => statement.trim()),
-);
-writeFileSync(`${MIGRATIONS_DIRECTORY}/statements.json`, `${JSON.stringify(migrations, null, 2)}\n`);
+writeFileSync(STATEMENTS_PATH, `${JSON.stringify(readMigrationStatements(), null, 2)}\n`);
