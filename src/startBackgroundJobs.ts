@@ -4,6 +4,7 @@ import { startBackgroundJob, type BackgroundJob } from './services/background/Ba
 import { createEntitlementJob } from './services/billing/subscription';
 import { createDerivedImageJob } from './services/photos/derivedImageJob';
 import type { ServiceContext } from './services/ServiceContext';
+import { createTranscriptionJob } from './services/transcription/transcriptionJob';
 import { createPurgeJob } from './services/trash/purgeJob';
 import type { Stores } from './store/Stores';
 
@@ -14,10 +15,11 @@ interface JobEnvironment {
 }
 
 /** Starts every background job. Returns the function that stops them and resolves once they have ended. */
-export function startBackgroundJobs({ context }: JobEnvironment): () => Promise<void> {
+export function startBackgroundJobs({ context, stores }: JobEnvironment): () => Promise<void> {
   const jobs: BackgroundJob[] = [
     createEntitlementJob(context),
     createDerivedImageJob(context),
+    createTranscriptionJob(context, (activeFindingId) => stores.transcription.setState({ activeFindingId })),
     createPurgeJob(context),
   ];
   const runningJobs = jobs.map((job) => startBackgroundJob(context, job));

@@ -1,13 +1,17 @@
 import type { Dependencies } from '../../src/platform/Dependencies';
 import { createStandInArchiver } from '../standIns/archiver';
 import { createSharedStandIns } from '../standIns/createSharedStandIns';
+import { createStandInRecorder } from '../standIns/recorder';
+import { BrowserCamera } from './BrowserCamera';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { openBrowserFileStore } from './browserFileStore';
+import { browserPhotoLibrary } from './browserPhotoLibrary';
 import { browserDocumentPicker, createBrowserDirectoryPicker } from './browserPickers';
 import { browserPrinter } from './browserPrinter';
 import { browserShareSheet } from './browserShareSheet';
 import { openBrowserSqlExecutor } from './browserSqlExecutor';
 import { getBrowserLocale } from './browserLocale';
+import { createToneWav } from './demo/createToneWav';
 import { previewGraphics } from './previewGraphics';
 import { previewStorage, scenarioName } from './previewStorage';
 
@@ -22,6 +26,7 @@ export async function createPreviewDependencies() {
   return {
     ...standIns,
     archiver: createStandInArchiver(fileStore),
+    Camera: BrowserCamera,
     createId: (): string => crypto.randomUUID(),
     DatePicker: BrowserDatePicker,
     directoryPicker: createBrowserDirectoryPicker(fileStore, browserShareSheet),
@@ -33,7 +38,11 @@ export async function createPreviewDependencies() {
       console.error('logError:', error);
     },
     openSqlExecutor: async () => standIns.disk.wrapSqlExecutor(await openBrowserSqlExecutor()),
+    photoLibrary: browserPhotoLibrary,
     printer: browserPrinter,
+    recorder: createStandInRecorder(standIns.clock, async (durationSec) =>
+      URL.createObjectURL(new Blob([createToneWav(durationSec).slice()])),
+    ),
     shareSheet: browserShareSheet,
   } satisfies Dependencies;
 }

@@ -2,6 +2,7 @@ import type { PermissionStatus } from '../../src/platform/Permissions';
 import { createFakeBilling } from '../billing.fake';
 import { createStandInAppLifecycle } from './appLifecycle';
 import { createStandInAppLock } from './appLock';
+import { createStandInAudioPlayer } from './audioPlayer';
 import { createStandInClock } from './clock';
 import { createStandInDisk } from './disk';
 import { createStandInHaptics } from './haptics';
@@ -9,6 +10,7 @@ import type { KeyValueStorage } from './keyValueStorage';
 import { createStandInNetwork } from './network';
 import { createStandInPermissions } from './permissions';
 import { createStandInSecureStore } from './secureStore';
+import { createStandInTranscriber } from './transcriber';
 
 interface SharedStandInOptions {
   getBaseTime: () => number;
@@ -28,6 +30,7 @@ export function createSharedStandIns({
   return {
     appLifecycle: createStandInAppLifecycle(),
     appLock: createStandInAppLock(storage),
+    audioPlayer: createStandInAudioPlayer(clock),
     billing: createFakeBilling({ clock, network, storage }),
     clock,
     disk: createStandInDisk(),
@@ -35,6 +38,7 @@ export function createSharedStandIns({
     network,
     permissions,
     secureStore: createStandInSecureStore(storage),
+    transcriber: createStandInTranscriber(),
   };
 }
 

@@ -11,6 +11,8 @@ import { LicensesScreen } from '../screens/about/LicensesScreen';
 import { PrivacyScreen } from '../screens/about/PrivacyScreen';
 import { ExportBackupScreen } from '../screens/backup/ExportBackupScreen';
 import { RestoreBackupScreen } from '../screens/backup/RestoreBackupScreen';
+import { AddPhotoScreen } from '../screens/capture/AddPhotoScreen';
+import { CaptureScreen } from '../screens/capture/CaptureScreen';
 import { FindingDetailScreen } from '../screens/finding/FindingDetailScreen';
 import { ListsScreen } from '../screens/lists/ListsScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
@@ -29,6 +31,9 @@ const NAVIGATION_THEME: Theme = {
   colors: { ...DefaultTheme.colors, primary: colors.brand, background: colors.page },
 };
 
+/** A camera screen closes itself, after any picture in progress is stored. */
+const CAMERA_OPTIONS = { gestureEnabled: false };
+
 export function RootNavigator(): ReactElement {
   const settingsQuery = useSettings();
   const animation = useReducedMotion() ? 'fade' : 'default';
@@ -45,6 +50,8 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
             <Stack.Screen name="VisitForm" component={VisitFormScreen} />
             <Stack.Screen name="FindingDetail" component={FindingDetailScreen} />
+            <Stack.Screen name="Capture" component={CaptureScreen} options={CAMERA_OPTIONS} />
+            <Stack.Screen name="AddPhoto" component={AddPhotoScreen} options={CAMERA_OPTIONS} />
             <Stack.Screen name="Paywall" component={PaywallScreen} />
             <Stack.Screen name="About" component={AboutScreen} />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />

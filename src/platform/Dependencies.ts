@@ -3,7 +3,9 @@ import type { ComponentType } from 'react';
 import type { AppLifecycle } from './AppLifecycle';
 import type { AppLockDevice } from './AppLockDevice';
 import type { Archiver } from './Archiver';
+import type { AudioPlayer } from './AudioPlayer';
 import type { Billing } from './Billing';
+import type { CameraProps } from './Camera';
 import type { Clock } from './Clock';
 import type { DatePickerProps } from './DatePicker';
 import type { DirectoryPicker } from './DirectoryPicker';
@@ -14,17 +16,22 @@ import type { Haptics } from './Haptics';
 import type { Locale } from './Locale';
 import type { Network } from './Network';
 import type { Permissions } from './Permissions';
+import type { PhotoLibrary } from './PhotoLibrary';
 import type { Printer } from './Printer';
+import type { Recorder } from './Recorder';
 import type { SecureStore } from './SecureStore';
 import type { ShareSheet } from './ShareSheet';
 import type { SqlExecutor } from './SqlExecutor';
+import type { Transcriber } from './Transcriber';
 
 /** Everything that touches the device. An entry point builds it and hands it to `<App>`. */
 export interface Dependencies {
   appLifecycle: AppLifecycle;
   appLock: AppLockDevice;
   archiver: Archiver;
+  audioPlayer: AudioPlayer;
   billing: Billing;
+  Camera: ComponentType<CameraProps>;
   clock: Clock;
   /** Returns a new UUID. */
   createId: () => string;
@@ -41,7 +48,10 @@ export interface Dependencies {
   network: Network;
   openSqlExecutor: () => Promise<SqlExecutor>;
   permissions: Permissions;
+  photoLibrary: PhotoLibrary;
   printer: Printer;
+  recorder: Recorder;
   secureStore: SecureStore;
   shareSheet: ShareSheet;
+  transcriber: Transcriber;
 }

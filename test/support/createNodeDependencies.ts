@@ -12,6 +12,7 @@ import type { Dependencies } from '../../src/platform/Dependencies';
 import type { Locale } from '../../src/platform/Locale';
 import { createNodeFileStore } from './nodeFileStore';
 import { createNodeGraphics } from './nodeGraphics';
+import { createNodeMediaStandIns } from './nodeMediaStandIns';
 import { createNodeDirectoryPicker, createNodeDocumentPicker } from './nodePickers';
 import { createNodePrinter } from './nodePrinter';
 import { openNodeSqlExecutor } from './nodeSqlExecutor';
@@ -63,6 +64,7 @@ export async function createNodeDependencies(containerDirectory: string, standIn
   return {
     ...standIns,
     ...dependencies,
+    ...createNodeMediaStandIns(standIns.clock, cacheDirectory),
     cacheDirectory,
     containerDirectory,
     databasePath,

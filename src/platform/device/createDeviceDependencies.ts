@@ -4,6 +4,8 @@ import type { Dependencies } from '../Dependencies';
 import { deviceAppLifecycle } from './deviceAppLifecycle';
 import { deviceAppLock } from './deviceAppLock';
 import { deviceArchiver } from './deviceArchiver';
+import { deviceAudioPlayer } from './deviceAudioPlayer';
+import { DeviceCamera } from './DeviceCamera';
 import { DeviceDatePicker } from './DeviceDatePicker';
 import { deviceDirectoryPicker } from './deviceDirectoryPicker';
 import { deviceDocumentPicker } from './deviceDocumentPicker';
@@ -13,10 +15,13 @@ import { createDeviceHaptics } from './deviceHaptics';
 import { getDeviceLocale } from './deviceLocale';
 import { createDeviceNetwork } from './deviceNetwork';
 import { devicePermissions } from './devicePermissions';
+import { devicePhotoLibrary } from './devicePhotoLibrary';
 import { createDevicePrinter } from './devicePrinter';
+import { deviceRecorder } from './deviceRecorder';
 import { deviceSecureStore } from './deviceSecureStore';
 import { deviceShareSheet } from './deviceShareSheet';
 import { openDeviceSqlExecutor } from './deviceSqlExecutor';
+import { deviceTranscriber } from './deviceTranscriber';
 import { unavailableBilling } from './unavailableBilling';
 
 /** Writes to the system log only: nothing leaves the phone. */
@@ -29,7 +34,9 @@ export function createDeviceDependencies(): Dependencies {
     appLifecycle: deviceAppLifecycle,
     appLock: deviceAppLock,
     archiver: deviceArchiver,
+    audioPlayer: deviceAudioPlayer,
     billing: unavailableBilling,
+    Camera: DeviceCamera,
     clock: { getTime: () => Date.now() },
     createId: randomUUID,
     DatePicker: DeviceDatePicker,
@@ -43,8 +50,11 @@ export function createDeviceDependencies(): Dependencies {
     network: createDeviceNetwork(),
     openSqlExecutor: openDeviceSqlExecutor,
     permissions: devicePermissions,
+    photoLibrary: devicePhotoLibrary,
     printer: createDevicePrinter(),
+    recorder: deviceRecorder,
     secureStore: deviceSecureStore,
     shareSheet: deviceShareSheet,
+    transcriber: deviceTranscriber,
   };
 }

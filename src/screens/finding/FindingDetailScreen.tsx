@@ -4,6 +4,7 @@ import { RecordScreenBoundary } from '../../components/findings/RecordScreenBoun
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollBody } from '../../components/ui/ScrollBody';
+import { VoiceNoteSection } from '../../components/voice/VoiceNoteSection';
 import { useFindingDetail } from '../../hooks/useFindings';
 import type { RootScreenProps } from '../../navigation/routes';
 import { FindingFieldRows } from './FindingFieldRows';
@@ -29,6 +30,7 @@ export function FindingDetailScreen({ route }: RootScreenProps<'FindingDetail'>)
               photos={photos.filter((photo) => photo.reinspectionResultId === null)}
             />
             <NoteField finding={finding} />
+            <VoiceNoteSection finding={finding} />
             <FindingFieldRows finding={finding} />
             <FindingOriginRows finding={finding} visit={visit} />
           </ScrollBody>

@@ -1,0 +1,94 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { ImportButton } from '../../components/camera/ImportButton';
+import { ShutterButton } from '../../components/camera/ShutterButton';
+import { ZoomButton } from '../../components/camera/ZoomButton';
+import { Button } from '../../components/ui/Button';
+import { RecordingMeter } from '../../components/voice/RecordingMeter';
+import { spacing } from '../../constants/theme';
+import type { ListFieldValues } from '../../domain/records';
+import type { CameraControl } from '../../hooks/useCamera';
+import type { DraftContent } from '../../hooks/useDraft';
+import { CriticalToggle } from './CriticalToggle';
+import { DraftMediaStrip } from './DraftMediaStrip';
+import { FieldChips } from './FieldChips';
+import { NoteField } from './NoteField';
+import { TalkButton } from './TalkButton';
+import { useDraftMedia } from './useDraftMedia';
+import { useSaveFinding } from './useSaveFinding';
+
+interface CaptureControlsProps {
+  camera: CameraControl;
+  draft: DraftContent;
+  selectedVisitId: string | undefined;
+  pinnedValues: Partial<ListFieldValues>;
+}
+
+/** With the keyboard open, Save moves beside the note and the bottom row gives up its space. */
+export function CaptureControls({
+  camera,
+  draft,
+  selectedVisitId,
+  pinnedValues,
+}: CaptureControlsProps): ReactElement {
+  const media = useDraftMedia(draft);
+  const saveFinding = useSaveFinding(selectedVisitId);
+  const { recorder } = media;
+  const isTyping = useKeyboardState((state) => state.isVisible) && !recorder.isRecording;
+
+  function handleSave(): void {
+    recorder.stopRecording();
+    saveFinding();
+  }
+
+  return (
+    <>
+      <View style={styles.row}>
+        <View style={styles.fill}>
+          <DraftMediaStrip draft={draft} />
+        </View>
+        {!isTyping && <ZoomButton camera={camera} />}
+        <ImportButton
+          photoCount={media.photoCount}
+          onImport={(images) => images.forEach((image) => media.addPhoto(() => Promise.resolve(image)))}
+        />
+      </View>
+      <View style={styles.row}>
+        <View style={styles.fill}>
+          <FieldChips selectedVisitId={selectedVisitId} pinnedValues={pinnedValues} />
+        </View>
+        <CriticalToggle priority={draft.priority} />
+      </View>
+      <View style={[styles.row, styles.noteRow]}>
+        <View style={styles.fill}>
+          {recorder.isRecording ? <RecordingMeter recorder={recorder} /> : <NoteField />}
+        </View>
+        {isTyping && <Button label="Save" variant="accent" onPress={handleSave} />}
+      </View>
+      {!isTyping && (
+        <View style={[styles.row, styles.actionRow]}>
+          <View style={styles.fill}>
+            <TalkButton media={media} />
+          </View>
+          {camera.problem === null && (
+            <ShutterButton disabled={!camera.isReady} onPress={() => media.addPhoto(camera.takePicture)} />
+          )}
+          <View style={styles.fill}>
+            <Button label="Save" icon={Check} variant="accent" onPress={handleSave} style={styles.save} />
+          </View>
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  fill: { flex: 1 },
+  noteRow: { alignItems: 'flex-end' },
+  actionRow: { gap: spacing.md, paddingTop: spacing.sm },
+  save: { minHeight: 56, gap: spacing.xs, paddingHorizontal: spacing.sm },
+});

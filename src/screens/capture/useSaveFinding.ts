@@ -1,0 +1,52 @@
+import { Keyboard } from 'react-native';
+
+import { hasErrorCode } from '../../domain/errors';
+import type { Finding } from '../../domain/records';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useOpenFinding } from '../../hooks/useOpenFinding';
+import { useServiceContext } from '../../hooks/useServiceContext';
+import { useServiceMutation } from '../../hooks/useServiceMutation';
+import { useStores } from '../../hooks/useStores';
+import { useToast } from '../../hooks/useToast';
+
+const SAVED_TOAST_DURATION_MS = 2000;
+
+/** Returns the action of the Save button. */
+export function useSaveFinding(selectedVisitId: string | undefined): () => void {
+  const context = useServiceContext();
+  const stores = useStores();
+  const navigation = useAppNavigation();
+  const openFinding = useOpenFinding();
+  const { showToast } = useToast();
+
+  function showResult(finding: Finding | null): void {
+    if (finding === null) {
+      // The second of two taps also finds an empty draft, and must leave the first one's toast in view.
+      if (stores.toast.getState().toast?.tone === 'success') return;
+      showToast({ message: 'Take a photo, talk or type a note first.', tone: 'info' });
+      return;
+    }
+    context.haptics.playFeedback('success');
+    Keyboard.dismiss();
+    showToast({
+      message: `Saved as #${finding.sequenceNumber}`,
+      tone: 'success',
+      durationMs: SAVED_TOAST_DURATION_MS,
+      action: { label: 'Edit', onPress: () => openFinding(finding.id) },
+    });
+  }
+
+  const { mutate } = useServiceMutation((_context, result: Promise<Finding | null>) => result, {
+    onSuccess: showResult,
+    handleError(error) {
+      if (!hasErrorCode(error, 'planRequired')) return false;
+      Keyboard.dismiss();
+      navigation.navigate('Paywall', { feature: 'capture' });
+      return true;
+    },
+    errorMessage: 'Couldn’t save. Your draft is still here. Free up some space and try again.',
+  });
+
+  // The save is queued in the tap's own event, ahead of any photo that follows it.
+  return () => mutate(stores.draft.getState().saveFinding(context, selectedVisitId));
+}
