@@ -63,10 +63,3 @@ export function layoutLabel(drawing: DrawingContext, label: Shape): LabelLayout 
   const y = clampNumber(top, EDGE_MARGIN, sheet.height - EDGE_MARGIN - height);
   return { paragraph, rect: { x, y, width, height }, paddingX, paddingY, scale };
 }
-
-export function measureLabel(drawing: DrawingContext, label: Shape): Rect {
-  'worklet';
-  const { paragraph, rect } = layoutLabel(drawing, label);
-  paragraph.dispose();
-  return rect;
-}
