@@ -9,6 +9,7 @@ import { useSettings } from '../hooks/useSettings';
 import { AboutScreen } from '../screens/about/AboutScreen';
 import { LicensesScreen } from '../screens/about/LicensesScreen';
 import { PrivacyScreen } from '../screens/about/PrivacyScreen';
+import { AnnotateScreen } from '../screens/annotate/AnnotateScreen';
 import { ExportBackupScreen } from '../screens/backup/ExportBackupScreen';
 import { RestoreBackupScreen } from '../screens/backup/RestoreBackupScreen';
 import { AddPhotoScreen } from '../screens/capture/AddPhotoScreen';
@@ -17,6 +18,7 @@ import { FindingDetailScreen } from '../screens/finding/FindingDetailScreen';
 import { ListsScreen } from '../screens/lists/ListsScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
+import { PhotoViewerScreen } from '../screens/photoViewer/PhotoViewerScreen';
 import { VisitDetailScreen } from '../screens/visits/VisitDetailScreen';
 import { VisitFormScreen } from '../screens/visits/VisitFormScreen';
 import { RecentlyDeletedScreen } from '../screens/trash/RecentlyDeletedScreen';
@@ -33,6 +35,9 @@ const NAVIGATION_THEME: Theme = {
 
 /** A camera screen closes itself, after any picture in progress is stored. */
 const CAMERA_OPTIONS = { gestureEnabled: false };
+
+/** For screens that take horizontal drags, which the back swipe of iOS would intercept. */
+const DRAGGING_SCREEN_OPTIONS = { gestureEnabled: false, animation: 'fade' } as const;
 
 export function RootNavigator(): ReactElement {
   const settingsQuery = useSettings();
@@ -52,6 +57,12 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="FindingDetail" component={FindingDetailScreen} />
             <Stack.Screen name="Capture" component={CaptureScreen} options={CAMERA_OPTIONS} />
             <Stack.Screen name="AddPhoto" component={AddPhotoScreen} options={CAMERA_OPTIONS} />
+            <Stack.Screen
+              name="PhotoViewer"
+              component={PhotoViewerScreen}
+              options={DRAGGING_SCREEN_OPTIONS}
+            />
+            <Stack.Screen name="Annotate" component={AnnotateScreen} options={DRAGGING_SCREEN_OPTIONS} />
             <Stack.Screen name="Paywall" component={PaywallScreen} />
             <Stack.Screen name="About" component={AboutScreen} />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />
