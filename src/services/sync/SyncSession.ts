@@ -1,0 +1,42 @@
+import type { Connection } from '../../db/Database';
+import { getSettings } from '../../db/queries/settings';
+import type { ServiceContext } from '../ServiceContext';
+import type { CloudStore } from './cloud/CloudStore';
+import { createCloudStore } from './cloud/createCloudStore';
+
+/** Ends a run quietly: the job was stopped, sync was turned off, or a restore replaced the device ID. */
+export class SyncCancelledError extends Error {}
+
+/** One run of sync under one device ID. */
+export interface SyncSession {
+  context: ServiceContext;
+  deviceId: string;
+  cloudStore: CloudStore;
+  /** `Database.read` and `Database.write`, which first throw `SyncCancelledError` when the run must end. */
+  read<Result>(query: (connection: Connection) => Promise<Result>): Promise<Result>;
+  write<Result>(mutation: (connection: Connection) => Promise<Result>): Promise<Result>;
+}
+
+export function createSyncSession(
+  context: ServiceContext,
+  deviceId: string,
+  signal?: AbortSignal,
+): SyncSession {
+  function guardAction<Result>(action: (connection: Connection) => Promise<Result>) {
+    return async (connection: Connection): Promise<Result> => {
+      const settings = await getSettings(connection);
+      if (signal?.aborted || !settings.syncOn || settings.deviceId !== deviceId) {
+        throw new SyncCancelledError(`The sync run of device ${deviceId} was cancelled`);
+      }
+      return action(connection);
+    };
+  }
+
+  return {
+    context,
+    deviceId,
+    cloudStore: createCloudStore(context, deviceId),
+    read: (query) => context.database.read(guardAction(query)),
+    write: (mutation) => context.database.write(guardAction(mutation)),
+  };
+}

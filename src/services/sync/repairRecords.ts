@@ -1,0 +1,62 @@
+/** Mends what two phones' edits have broken together. Repairs are automatic writes, and sync like any other. */
+import type { Connection } from '../../db/Database';
+import { getNextSequenceNumber } from '../../db/queries/findings';
+import { getRecords, updateRecords } from '../../db/queries/records';
+import {
+  getDeletedListItemsInUse,
+  getDeletedVisitsWithFindings,
+  getDuplicateNumberIds,
+} from '../../db/queries/syncRepairs';
+import { getSyncState, updateSyncState } from '../../db/queries/syncState';
+import { AUTOMATIC_WRITE } from '../../domain/updatedAt';
+import { clearListItemReferences } from '../lists/deleteListItem';
+import type { SyncSession } from './SyncSession';
+
+/** A late log file may hold the edit that makes a repair needless, so repair waits this long for it. */
+const LATE_FILE_TIMEOUT_MS = 60 * 60 * 1000;
+const RENUMBER_BATCH_SIZE = 20;
+const RECOVERED_VISIT_NAME = 'Recovered visit';
+
+export async function requestRepair(connection: Connection, now: number): Promise<void> {
+  const { repairDueAt } = await getSyncState(connection);
+  if (repairDueAt === null) await updateSyncState(connection, { repairDueAt: now + LATE_FILE_TIMEOUT_MS });
+}
+
+/** A live finding in a deleted visit would be invisible, so the visit returns. */
+async function reviveVisits(connection: Connection): Promise<void> {
+  for (const visit of await getDeletedVisitsWithFindings(connection)) {
+    const changes = { deletedAt: null, trashedAt: null, name: visit.name || RECOVERED_VISIT_NAME };
+    await updateRecords(connection, 'visit', [visit.id], changes, AUTOMATIC_WRITE);
+  }
+}
+
+async function clearDeletedListItems(connection: Connection): Promise<void> {
+  for (const item of await getDeletedListItemsInUse(connection)) {
+    await clearListItemReferences(connection, item);
+  }
+}
+
+async function renumberFindings(connection: Connection, ids: readonly string[]): Promise<void> {
+  for (const id of ids) {
+    const [finding] = await getRecords(connection, 'finding', [id]);
+    // The user may have purged it since `ids` were read.
+    if (finding === undefined || finding.capturedAt === 0) continue;
+    const sequenceNumber = await getNextSequenceNumber(connection, finding.visitId);
+    const changes = { sequenceNumber, needsReview: true, reviewedAt: null };
+    await updateRecords(connection, 'finding', [id], changes, AUTOMATIC_WRITE);
+  }
+}
+
+export async function repairRecords(session: SyncSession): Promise<void> {
+  const { repairDueAt, waitingFileCount } = await session.read(getSyncState);
+  if (repairDueAt === null || (waitingFileCount > 0 && session.context.clock.getTime() < repairDueAt)) return;
+
+  await session.write(reviveVisits);
+  await session.write(clearDeletedListItems);
+  const duplicateIds = await session.read(getDuplicateNumberIds);
+  for (let start = 0; start < duplicateIds.length; start += RENUMBER_BATCH_SIZE) {
+    const ids = duplicateIds.slice(start, start + RENUMBER_BATCH_SIZE);
+    await session.write((connection) => renumberFindings(connection, ids));
+  }
+  await session.write((connection) => updateSyncState(connection, { repairDueAt: null }));
+}
