@@ -8,8 +8,9 @@ import {
   getDuplicateNumberIds,
 } from '../../db/queries/syncRepairs';
 import { getSyncState, updateSyncState } from '../../db/queries/syncState';
+import { isBareTombstone } from '../../domain/tombstones';
 import { AUTOMATIC_WRITE } from '../../domain/updatedAt';
-import { clearListItemReferences } from '../lists/deleteListItem';
+import { clearFindingFields } from '../lists/deleteListItem';
 import type { SyncSession } from './SyncSession';
 
 /** A late log file may hold the edit that makes a repair needless, so repair waits this long for it. */
@@ -32,7 +33,7 @@ async function reviveVisits(connection: Connection): Promise<void> {
 
 async function clearDeletedListItems(connection: Connection): Promise<void> {
   for (const item of await getDeletedListItemsInUse(connection)) {
-    await clearListItemReferences(connection, item);
+    await clearFindingFields(connection, item);
   }
 }
 
@@ -40,7 +41,7 @@ async function renumberFindings(connection: Connection, ids: readonly string[]):
   for (const id of ids) {
     const [finding] = await getRecords(connection, 'finding', [id]);
     // The user may have purged it since `ids` were read.
-    if (finding === undefined || finding.capturedAt === 0) continue;
+    if (finding === undefined || isBareTombstone('finding', finding)) continue;
     const sequenceNumber = await getNextSequenceNumber(connection, finding.visitId);
     const changes = { sequenceNumber, needsReview: true, reviewedAt: null };
     await updateRecords(connection, 'finding', [id], changes, AUTOMATIC_WRITE);

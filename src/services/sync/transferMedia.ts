@@ -10,6 +10,7 @@ import {
 import type { CloudMedia } from '../../domain/sync/changes';
 import { createCloudError } from '../../domain/sync/cloudErrors';
 import { getMediaAction, type MediaFacts } from '../../domain/sync/mediaAction';
+import { notifyMediaArrival } from '../photos/mediaArrivals';
 import type { SyncSession } from './SyncSession';
 
 function getCloudState(media: CloudMedia | undefined): MediaFacts['cloudState'] {
@@ -23,7 +24,9 @@ async function downloadMedia(session: SyncSession, { path, cloudId, size }: Clou
   if (freeBytes - size < LIMITS.lowStorageBytes) {
     throw createCloudError('phoneFull', `Download of ${size} bytes refused with ${freeBytes} bytes free`);
   }
-  return cloudId !== null && session.cloudStore.getMedia(path, { cloudId, size });
+  const isDownloaded = cloudId !== null && (await session.cloudStore.getMedia(path, { cloudId, size }));
+  if (isDownloaded) notifyMediaArrival(session.context, path);
+  return isDownloaded;
 }
 
 /**
