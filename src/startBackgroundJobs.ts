@@ -5,6 +5,7 @@ import { createEntitlementJob } from './services/billing/subscription';
 import { createDerivedImageJob } from './services/photos/derivedImageJob';
 import type { ServiceContext } from './services/ServiceContext';
 import { createTranscriptionJob } from './services/transcription/transcriptionJob';
+import { createSyncJob } from './services/sync/syncJob';
 import { createPurgeJob } from './services/trash/purgeJob';
 import type { Stores } from './store/Stores';
 
@@ -21,6 +22,7 @@ export function startBackgroundJobs({ context, stores }: JobEnvironment): () => 
     createDerivedImageJob(context),
     createTranscriptionJob(context, (activeFindingId) => stores.transcription.setState({ activeFindingId })),
     createPurgeJob(context),
+    createSyncJob(context),
   ];
   const runningJobs = jobs.map((job) => startBackgroundJob(context, job));
   return async () => {

@@ -13,5 +13,7 @@ export function createFakeCloudFiles(
   fileStore: FileStore,
   rootDirectory: string,
 ): StandInCloudFiles {
-  return createStandInCloudFiles(cloud, fileStore, (account) => createNodeFileStore(resolve(rootDirectory, account)));
+  return createStandInCloudFiles(cloud, fileStore, (account) =>
+    createNodeFileStore(resolve(rootDirectory, account)),
+  );
 }

@@ -12,6 +12,7 @@ import { browserShareSheet } from './browserShareSheet';
 import { openBrowserSqlExecutor } from './browserSqlExecutor';
 import { getBrowserLocale } from './browserLocale';
 import { createToneWav } from './demo/createToneWav';
+import { createPreviewCloudFiles } from './previewCloud';
 import { previewGraphics } from './previewGraphics';
 import { previewStorage, scenarioName } from './previewStorage';
 
@@ -27,6 +28,7 @@ export async function createPreviewDependencies() {
     ...standIns,
     archiver: createStandInArchiver(fileStore),
     Camera: BrowserCamera,
+    cloudFiles: createPreviewCloudFiles(standIns.cloud, fileStore),
     createId: (): string => crypto.randomUUID(),
     DatePicker: BrowserDatePicker,
     directoryPicker: createBrowserDirectoryPicker(fileStore, browserShareSheet),

@@ -1,5 +1,10 @@
 import type { FileStore } from '../../src/platform/FileStore';
-import { createStandInCloudFiles, type CloudBackend, type StandInCloud, type StandInCloudFiles } from '../standIns/cloud';
+import {
+  createStandInCloudFiles,
+  type CloudBackend,
+  type StandInCloud,
+  type StandInCloudFiles,
+} from '../standIns/cloud';
 
 function createBackend(fileStore: FileStore, account: string): CloudBackend {
   const getPath = (path: string): string => `cloud/${account}/${path}`.replace(/\/$/, '');
@@ -8,7 +13,8 @@ function createBackend(fileStore: FileStore, account: string): CloudBackend {
     readBytes: (path) => fileStore.readBytes(getPath(path)),
     readText: (path) => fileStore.readText(getPath(path)),
     writeFile: (path, content) => fileStore.writeFile(getPath(path), content),
-    moveFile: (sourcePath, destinationPath) => fileStore.moveFile(getPath(sourcePath), getPath(destinationPath)),
+    moveFile: (sourcePath, destinationPath) =>
+      fileStore.moveFile(getPath(sourcePath), getPath(destinationPath)),
     deletePath: (path) => fileStore.deletePath(getPath(path)),
     listDirectory: (path) => fileStore.listDirectory(getPath(path)),
   };

@@ -47,7 +47,8 @@ export interface StandInCloudFiles extends CloudFiles {
 
 export function createStandInCloud(storage: KeyValueStorage): StandInCloud {
   return {
-    getCondition: () => CLOUD_CONDITIONS.find((name) => name === storage.getItem(CONDITION_KEY)) ?? 'available',
+    getCondition: () =>
+      CLOUD_CONDITIONS.find((name) => name === storage.getItem(CONDITION_KEY)) ?? 'available',
     setCondition: (condition) => storage.setItem(CONDITION_KEY, condition),
     getAccount: () => storage.getItem(ACCOUNT_KEY) ?? 'first-account',
     setAccount: (account) => storage.setItem(ACCOUNT_KEY, account),
@@ -62,7 +63,8 @@ export function createStandInCloudFiles(
   getBackend: (account: string) => CloudBackend,
 ): StandInCloudFiles {
   const getAccountBackend = (): CloudBackend => getBackend(cloud.getAccount());
-  const getWritePath = (path: string): string => (cloud.getCondition() === 'late' ? path + LATE_SUFFIX : path);
+  const getWritePath = (path: string): string =>
+    cloud.getCondition() === 'late' ? path + LATE_SUFFIX : path;
 
   async function beginCall(operation: CloudOperation, path: string): Promise<CloudBackend> {
     cloud.calls.push({ operation, path });

@@ -4,6 +4,7 @@ import { createStandInAppLifecycle } from './appLifecycle';
 import { createStandInAppLock } from './appLock';
 import { createStandInAudioPlayer } from './audioPlayer';
 import { createStandInClock } from './clock';
+import { createStandInCloud } from './cloud';
 import { createStandInDisk } from './disk';
 import { createStandInHaptics } from './haptics';
 import type { KeyValueStorage } from './keyValueStorage';
@@ -33,6 +34,7 @@ export function createSharedStandIns({
     audioPlayer: createStandInAudioPlayer(clock),
     billing: createFakeBilling({ clock, network, storage }),
     clock,
+    cloud: createStandInCloud(storage),
     disk: createStandInDisk(),
     haptics: createStandInHaptics(),
     network,

@@ -7,6 +7,7 @@ import type { AudioPlayer } from './AudioPlayer';
 import type { Billing } from './Billing';
 import type { CameraProps } from './Camera';
 import type { Clock } from './Clock';
+import type { CloudFiles } from './CloudFiles';
 import type { DatePickerProps } from './DatePicker';
 import type { DirectoryPicker } from './DirectoryPicker';
 import type { DocumentPicker } from './DocumentPicker';
@@ -33,6 +34,7 @@ export interface Dependencies {
   billing: Billing;
   Camera: ComponentType<CameraProps>;
   clock: Clock;
+  cloudFiles: CloudFiles;
   /** Returns a new UUID. */
   createId: () => string;
   /** The system picker. It is open for as long as it is mounted. */

@@ -10,6 +10,7 @@ import { createStandInShareSheet } from '../../dev/standIns/shareSheet';
 import { DIRECTORIES } from '../../src/constants/directories';
 import type { Dependencies } from '../../src/platform/Dependencies';
 import type { Locale } from '../../src/platform/Locale';
+import { createFakeCloudFiles } from '../cloudstore.fake';
 import { createNodeFileStore } from './nodeFileStore';
 import { createNodeGraphics } from './nodeGraphics';
 import { createNodeMediaStandIns } from './nodeMediaStandIns';
@@ -47,6 +48,7 @@ export async function createNodeDependencies(containerDirectory: string, standIn
 
   const dependencies = {
     archiver: createStandInArchiver(fileStore),
+    cloudFiles: createFakeCloudFiles(standIns.cloud, fileStore, join(containerDirectory, 'cloud')),
     createId: (): string => randomUUID(),
     DatePicker: standIns.datePicker.DatePicker,
     directoryPicker: createNodeDirectoryPicker(documentDirectory),

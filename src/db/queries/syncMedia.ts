@@ -3,7 +3,15 @@ import { and, eq, gt, isNotNull, lte, or, sql } from 'drizzle-orm';
 import type { CloudMedia } from '../../domain/sync/changes';
 import { isOneOf } from '../conditions';
 import type { Connection } from '../Database';
-import { photos, reportProfiles, settings, syncMedia, syncMediaQueue, syncQueue, voiceNotes } from '../schema';
+import {
+  photos,
+  reportProfiles,
+  settings,
+  syncMedia,
+  syncMediaQueue,
+  syncQueue,
+  voiceNotes,
+} from '../schema';
 
 /** A subquery with the column `path`. It matches `getMediaPaths`, apart from empty and null values. */
 export const NAMED_MEDIA_PATHS = sql`(

@@ -37,7 +37,9 @@ export async function dequeueRecords(
   entity: Entity,
   ids: readonly string[],
 ): Promise<void> {
-  await connection.delete(syncQueue).where(and(eq(syncQueue.entity, entity), isOneOf(syncQueue.recordId, ids)));
+  await connection
+    .delete(syncQueue)
+    .where(and(eq(syncQueue.entity, entity), isOneOf(syncQueue.recordId, ids)));
 }
 
 /** Maps record IDs to device IDs. */

@@ -17,7 +17,9 @@ export async function getDeletedListItemsInUse(connection: Connection): Promise<
   const isInUse = LIST_FIELDS.map((field) =>
     inArray(listItems.id, connection.select({ id: findings[field] }).from(findings)),
   );
-  return selectRecords(connection, 'listItem', { where: and(isNotNull(listItems.deletedAt), or(...isInUse)) });
+  return selectRecords(connection, 'listItem', {
+    where: and(isNotNull(listItems.deletedAt), or(...isInUse)),
+  });
 }
 
 /**

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { Dependencies } from '../Dependencies';
+import { createDeviceCloudFiles } from './cloud/createDeviceCloudFiles';
 import { deviceAppLifecycle } from './deviceAppLifecycle';
 import { deviceAppLock } from './deviceAppLock';
 import { deviceArchiver } from './deviceArchiver';
@@ -38,6 +39,7 @@ export function createDeviceDependencies(): Dependencies {
     billing: unavailableBilling,
     Camera: DeviceCamera,
     clock: { getTime: () => Date.now() },
+    cloudFiles: createDeviceCloudFiles(deviceFileStore),
     createId: randomUUID,
     DatePicker: DeviceDatePicker,
     directoryPicker: deviceDirectoryPicker,

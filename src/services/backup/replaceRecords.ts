@@ -3,6 +3,7 @@ import { deleteAllRecords } from '../../db/queries/backup';
 import { deleteAllPurgeMarks } from '../../db/queries/purgeMarks';
 import { putRecords, type StoredRecord } from '../../db/queries/records';
 import { getSettings, updateSettings } from '../../db/queries/settings';
+import { resetSyncState } from '../../db/queries/syncState';
 import type { Dump } from '../../domain/backup/format';
 import { ENTITIES, type Entity, type RecordsByEntity } from '../../domain/records';
 import { isBareTombstone } from '../../domain/tombstones';
@@ -46,6 +47,7 @@ async function resetLocalState(
     pinnedFields: null,
   });
   await deleteAllPurgeMarks(connection);
+  await resetSyncState(connection);
 }
 
 /** Replaces every synced record with those of `dump`, made at `createdAt`, in one transaction. */

@@ -8,7 +8,7 @@ import { AUTOMATIC_WRITE, createUserWrite } from '../../domain/updatedAt';
 import { requireRecord } from '../requireRecord';
 import type { ServiceContext } from '../ServiceContext';
 
-async function clearFindingFields(connection: Connection, item: ListItem): Promise<void> {
+export async function clearFindingFields(connection: Connection, item: ListItem): Promise<void> {
   const field = getListField(item.kind);
   const findings = await getFindingsUsingItem(connection, item);
   for (const group of groupBy(findings, (finding) => finding.manualFields.join()).values()) {

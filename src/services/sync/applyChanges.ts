@@ -59,7 +59,11 @@ export async function applyChanges(session: SyncSession, rawChanges: readonly Ra
         if (parentState === 'missing') {
           heldChanges.push({ ...rawChange, reason: 'missingParent', formatVersion: RECORD_FORMAT_VERSION });
         } else {
-          incomingRecords.push({ record, deviceId: rawChange.deviceId, isOwnerPurged: parentState === 'purged' });
+          incomingRecords.push({
+            record,
+            deviceId: rawChange.deviceId,
+            isOwnerPurged: parentState === 'purged',
+          });
         }
       }
       replacedCount += await applyRecords(session, connection, entity, incomingRecords);

@@ -49,7 +49,7 @@ async function addLocalColumns(
   return records.map((record) => {
     const { isLocal = false, trashedAt } = storedColumns.get(record.id) ?? {};
     if (entity === 'voiceNote') return { ...record, isLocal };
-    const isTrashed = record.deletedAt !== null && !isBareTombstone(entity, record);
+    const isTrashed = record.deletedAt !== null && !isBareTombstone<Entity>(entity, record);
     return { ...record, trashedAt: isTrashed ? (trashedAt ?? now) : null };
   });
 }

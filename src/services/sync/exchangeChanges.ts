@@ -34,7 +34,8 @@ export async function exchangeChanges(session: SyncSession): Promise<void> {
     }
   }
 
-  const pushIfPossible = (): Promise<void> => runStep(async () => (canUpload ? pushChanges(session) : undefined));
+  const pushIfPossible = (): Promise<void> =>
+    runStep(async () => (canUpload ? pushChanges(session) : undefined));
 
   await pullChanges(session);
   await repairRecords(session);

@@ -23,7 +23,9 @@ export async function getParentStates(
   }
   return referenceLists.map((references) => {
     if (references.some(({ entity, id }) => !isPurgedByKey.has(`${entity}/${id}`))) return 'missing';
-    const isPurged = references.some(({ entity, id, isOwner }) => isOwner && isPurgedByKey.get(`${entity}/${id}`));
+    const isPurged = references.some(
+      ({ entity, id, isOwner }) => isOwner && isPurgedByKey.get(`${entity}/${id}`),
+    );
     return isPurged ? 'purged' : 'stored';
   });
 }

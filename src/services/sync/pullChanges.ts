@@ -38,7 +38,10 @@ function finishPull(session: SyncSession): Promise<boolean> {
   return session.write(async (connection) => {
     const { needsRescan, cursor, waitingFileCount } = await getSyncState(connection);
     if (needsRescan) {
-      await updateSyncState(connection, { needsRescan: false, cursor: rewindCursor(cursor ?? INITIAL_CURSOR) });
+      await updateSyncState(connection, {
+        needsRescan: false,
+        cursor: rewindCursor(cursor ?? INITIAL_CURSOR),
+      });
     } else if (waitingFileCount === 0) await finishFirstSync(connection);
     return needsRescan;
   });

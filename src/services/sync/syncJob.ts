@@ -42,7 +42,10 @@ export function createSyncJob(context: ServiceContext): BackgroundJob {
     runsOnReconnect: true,
     subscribe(schedule) {
       scheduleRun = schedule;
-      const unsubscribeFunctions = [context.appLifecycle.subscribe(endBackOff), context.network.subscribe(endBackOff)];
+      const unsubscribeFunctions = [
+        context.appLifecycle.subscribe(endBackOff),
+        context.network.subscribe(endBackOff),
+      ];
       return () => {
         clearTimeout(timer);
         for (const unsubscribe of unsubscribeFunctions) unsubscribe();

@@ -51,7 +51,9 @@ async function createPhones(seed: number): Promise<HistoryPhone[]> {
 }
 
 /** Returns each visit's and finding's label and `updatedAt`, by the model's key. */
-async function readVersions(context: TestContext): Promise<Map<string, { label: string; updatedAt: number }>> {
+async function readVersions(
+  context: TestContext,
+): Promise<Map<string, { label: string; updatedAt: number }>> {
   const versions = new Map<string, { label: string; updatedAt: number }>();
   for (const entity of ['visit', 'finding'] as const) {
     for (const record of await readRecords(context, entity)) {
@@ -97,8 +99,12 @@ async function readLiveRecords(context: TestContext): Promise<object[]> {
 async function expectConsistentFindings(context: TestContext, findings: Finding[]): Promise<void> {
   const parents = [...(await readRecords(context, 'visit')), ...(await readRecords(context, 'listItem'))];
   const liveIds = parents.filter((record) => record.deletedAt === null).map((record) => record.id);
-  expect(liveIds).toEqual(expect.arrayContaining(findings.flatMap(({ visitId, ownerId }) => [visitId, ownerId ?? visitId])));
-  expect(new Set(findings.map((finding) => `${finding.visitId}#${finding.sequenceNumber}`)).size).toBe(findings.length);
+  expect(liveIds).toEqual(
+    expect.arrayContaining(findings.flatMap(({ visitId, ownerId }) => [visitId, ownerId ?? visitId])),
+  );
+  expect(new Set(findings.map((finding) => `${finding.visitId}#${finding.sequenceNumber}`)).size).toBe(
+    findings.length,
+  );
 }
 
 async function expectMedia(
@@ -110,9 +116,12 @@ async function expectMedia(
   const media = [...(await readRecords(context, 'photo')), ...(await readRecords(context, 'voiceNote'))];
   for (const key of model.getKeys().filter((name) => /^(photo|voiceNote)\//.test(name))) {
     const id = key.slice(key.indexOf('/') + 1);
-    if (purgedAtSourceIds.has(id) || !findings.some((finding) => finding.id === findingIdsByMediaId.get(id))) continue;
+    if (purgedAtSourceIds.has(id) || !findings.some((finding) => finding.id === findingIdsByMediaId.get(id)))
+      continue;
     const record = media.find((candidate) => candidate.id === id);
-    expect(model.getExpectedLabels(key)).toEqual(expect.arrayContaining([record?.deletedAt ? DELETED : record?.filePath]));
+    expect(model.getExpectedLabels(key)).toEqual(
+      expect.arrayContaining([record?.deletedAt ? DELETED : record?.filePath]),
+    );
     if (record?.deletedAt === null) {
       expect(await context.fileStore.getChecksum(record.filePath)).toBe(checksums.get(record.filePath));
     }
@@ -123,7 +132,11 @@ const seeds = Array.from({ length: HISTORY_COUNT }, (_, index) => FIRST_SEED + i
 
 test.each(seeds)('three phones converge on the expected state (seed %i)', async (seed) => {
   const phones = await createPhones(seed);
-  const history = { model: createHistoryModel(), checksums: new Map<string, string>(), purgedAtSourceIds: new Set<string>() };
+  const history = {
+    model: createHistoryModel(),
+    checksums: new Map<string, string>(),
+    purgedAtSourceIds: new Set<string>(),
+  };
   const findingIdsByMediaId = new Map<string, string>();
   const steps = fc.sample(stepArbitrary, { seed, numRuns: STEP_COUNT, unbiased: true });
   for (const [index, { name, phoneIndex, choice, elapsedSeconds }] of steps.entries()) {
@@ -132,7 +145,8 @@ test.each(seeds)('three phones converge on the expected state (seed %i)', async 
     await OPERATIONS[name]({ ...history, phone, choice, label: `Step${index}` });
     await expectExplainedVersions(phone.context, history.model);
     for (const entity of name === 'capture' ? (['photo', 'voiceNote'] as const) : []) {
-      for (const { id, findingId } of await readRecords(phone.context, entity)) findingIdsByMediaId.set(id, findingId);
+      for (const { id, findingId } of await readRecords(phone.context, entity))
+        findingIdsByMediaId.set(id, findingId);
     }
   }
 

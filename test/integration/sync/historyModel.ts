@@ -50,7 +50,10 @@ export function createHistoryModel(): HistoryModel {
     getExpectedLabels(key) {
       const latestTime = Math.max(...getVersions(key).map((version) => version.updatedAt));
       const latest = getVersions(key).filter((version) => version.updatedAt === latestTime);
-      const highestDeviceId = latest.map((version) => version.deviceId ?? '').sort().at(-1);
+      const highestDeviceId = latest
+        .map((version) => version.deviceId ?? '')
+        .sort()
+        .at(-1);
       const hasAutomaticWrite = latest.some((version) => version.deviceId === null);
       return latest
         .filter((version) => hasAutomaticWrite || version.deviceId === highestDeviceId)

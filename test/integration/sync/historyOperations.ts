@@ -38,26 +38,54 @@ export interface Step {
   purgedAtSourceIds: Set<string>;
 }
 
-const CONDITIONS: CloudCondition[] = ['available', 'available', 'late', 'late', 'unreachable', 'signedOut', 'full'];
+const CONDITIONS: CloudCondition[] = [
+  'available',
+  'available',
+  'late',
+  'late',
+  'unreachable',
+  'signedOut',
+  'full',
+];
 const CLOCK_OFFSETS_MS = [-86_400_000, -5_000, 5_000, 86_400_000];
 
 function selectItem<Item>(items: readonly Item[], { choice }: Step): Item | undefined {
   return items[choice % items.length];
 }
 
-async function selectRecord<Name extends 'visit' | 'finding' | 'photo' | 'listItem'>(step: Step, entity: Name) {
+async function selectRecord<Name extends 'visit' | 'finding' | 'photo' | 'listItem'>(
+  step: Step,
+  entity: Name,
+) {
   const records = await readRecords(step.phone.context, entity);
-  return selectItem(records.filter((record) => record.deletedAt === null), step);
+  return selectItem(
+    records.filter((record) => record.deletedAt === null),
+    step,
+  );
 }
 
 async function selectTrashedFinding(step: Step): Promise<Finding | undefined> {
   const findings = await readRecords(step.phone.context, 'finding');
-  return selectItem(findings.filter((finding) => finding.deletedAt !== null && finding.text !== null), step);
+  return selectItem(
+    findings.filter((finding) => finding.deletedAt !== null && finding.text !== null),
+    step,
+  );
 }
 
-function recordWrite(step: Step, entity: string, record: Pick<SyncedRecord, 'id'> & Partial<SyncedRecord>, label: string): void {
+function recordWrite(
+  step: Step,
+  entity: string,
+  record: Pick<SyncedRecord, 'id'> & Partial<SyncedRecord>,
+  label: string,
+): void {
   const { context, deviceId } = step.phone;
-  step.model.addUserWrite(`${entity}/${record.id}`, label, deviceId, context.clock.getTime(), record.updatedAt);
+  step.model.addUserWrite(
+    `${entity}/${record.id}`,
+    label,
+    deviceId,
+    context.clock.getTime(),
+    record.updatedAt,
+  );
 }
 
 async function startVisit(step: Step): Promise<Visit> {
@@ -95,7 +123,12 @@ export const OPERATIONS = {
       bytes: new TextEncoder().encode(`${step.label} photo ${index}`),
     }));
     const voiceNoteSeconds = step.choice % 5 === 0 ? 2 : undefined;
-    const { id } = await captureFinding(context, { visitId: visit.id, text: step.label, photos, voiceNoteSeconds });
+    const { id } = await captureFinding(context, {
+      visitId: visit.id,
+      text: step.label,
+      photos,
+      voiceNoteSeconds,
+    });
     recordWrite(step, 'finding', { id }, step.label);
     for (const entity of ['photo', 'voiceNote'] as const) {
       for (const media of (await readRecords(context, entity)).filter(({ findingId }) => findingId === id)) {
@@ -114,7 +147,9 @@ export const OPERATIONS = {
     const { context } = step.phone;
     const finding = await selectRecord(step, 'finding');
     if (!finding) return;
-    const owner = (await selectRecord(step, 'listItem')) ?? (await createListItem(context, 'owner', { name: `Trade${step.label}` }));
+    const owner =
+      (await selectRecord(step, 'listItem')) ??
+      (await createListItem(context, 'owner', { name: `Trade${step.label}` }));
     await editFindings(context, [finding.id], { ownerId: owner.id });
     recordWrite(step, 'finding', finding, finding.text ?? '');
   },
@@ -131,7 +166,8 @@ export const OPERATIONS = {
   },
   async removePhoto(step) {
     const photo = await selectRecord(step, 'photo');
-    if (!photo || (await readRecord(step.phone.context, 'finding', photo.findingId))?.deletedAt !== null) return;
+    if (!photo || (await readRecord(step.phone.context, 'finding', photo.findingId))?.deletedAt !== null)
+      return;
     await removePhoto(step.phone.context, photo.id);
     recordWrite(step, 'photo', photo, DELETED);
   },
@@ -156,7 +192,8 @@ export const OPERATIONS = {
     await deletePermanently(context, { entity: 'finding', id: finding.id });
     for (const entity of ['photo', 'voiceNote'] as const) {
       for (const { id, findingId } of await readRecords(context, entity)) {
-        if (findingId === finding.id && step.model.isWrittenBy(`${entity}/${id}`, deviceId)) step.purgedAtSourceIds.add(id);
+        if (findingId === finding.id && step.model.isWrittenBy(`${entity}/${id}`, deviceId))
+          step.purgedAtSourceIds.add(id);
       }
     }
   },
@@ -173,14 +210,16 @@ export const OPERATIONS = {
     await deleteVisit(step.phone.context, visit.id);
     recordWrite(step, 'visit', visit, DELETED);
     for (const finding of findings) {
-      if (finding.visitId === visit.id && finding.deletedAt === null) recordWrite(step, 'finding', finding, DELETED);
+      if (finding.visitId === visit.id && finding.deletedAt === null)
+        recordWrite(step, 'finding', finding, DELETED);
     }
   },
   skewClock: (step) => step.phone.context.clock.advanceTime(selectItem(CLOCK_OFFSETS_MS, step) ?? 0),
-  changeCondition: (step) => step.phone.context.cloud.setCondition(selectItem(CONDITIONS, step) ?? 'available'),
+  changeCondition: (step) =>
+    step.phone.context.cloud.setCondition(selectItem(CONDITIONS, step) ?? 'available'),
   showSomeLateFiles({ phone, choice }) {
     let index = 0;
-    return phone.context.cloudFiles.showLateFiles(() => ((choice >> index++ % 16) & 1) === 1);
+    return phone.context.cloudFiles.showLateFiles(() => ((choice >> (index++ % 16)) & 1) === 1);
   },
   sync: (step) => runSync(step.phone.context),
   syncUntilKilled,

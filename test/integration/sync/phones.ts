@@ -10,7 +10,10 @@ import { createTestContext, type TestContext } from '../../support/createTestCon
 import { createTemporaryDirectory } from '../../support/temporaryDirectory';
 
 /** A fresh install with Pro and sync on. `account` is the directory of the fake cloud. */
-export async function createSyncingPhone(account: string, overrides?: Partial<Dependencies>): Promise<TestContext> {
+export async function createSyncingPhone(
+  account: string,
+  overrides?: Partial<Dependencies>,
+): Promise<TestContext> {
   const phone = await createTestContext(overrides);
   phone.cloud.setAccount(account);
   await grantPro(phone);
@@ -18,7 +21,11 @@ export async function createSyncingPhone(account: string, overrides?: Partial<De
   return phone;
 }
 
-export async function createPhonePair(): Promise<{ phoneA: TestContext; phoneB: TestContext; account: string }> {
+export async function createPhonePair(): Promise<{
+  phoneA: TestContext;
+  phoneB: TestContext;
+  account: string;
+}> {
   const account = createTemporaryDirectory();
   return { phoneA: await createSyncingPhone(account), phoneB: await createSyncingPhone(account), account };
 }
@@ -31,7 +38,10 @@ export function readStatus(phone: TestContext): Promise<SyncStatus> {
   return phone.database.read((connection) => getSyncStatus(phone, connection));
 }
 
-export function readRecords<Name extends Entity>(phone: TestContext, entity: Name): Promise<RecordsByEntity[Name][]> {
+export function readRecords<Name extends Entity>(
+  phone: TestContext,
+  entity: Name,
+): Promise<RecordsByEntity[Name][]> {
   return phone.database.read(async (connection) =>
     (await selectRecords(connection, entity)).sort((left, right) => (left.id < right.id ? -1 : 1)),
   );

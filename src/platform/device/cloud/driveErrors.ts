@@ -45,7 +45,8 @@ export async function translateDriveError(error: unknown, accessToken: string): 
   const status = getHttpStatus(error);
   const message = `Google Drive request failed with status ${status ?? 'none'}`;
   if (status === 401) return createCloudError('signedOut', message, error);
-  if (status === 403 && (await isStorageFull(accessToken))) return createCloudError('storageFull', message, error);
+  if (status === 403 && (await isStorageFull(accessToken)))
+    return createCloudError('storageFull', message, error);
   const isTransient =
     status === null
       ? !(getCause(error) instanceof CloudStorageError) ||

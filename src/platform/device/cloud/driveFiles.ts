@@ -56,9 +56,14 @@ export function createDriveFiles(fileStore: FileStore, webClientId: string | und
     readText: (path) => runUnlessMissing<string | null>(() => storage.readFile(path), null),
     writeText: (path, text) => runWrite(path, () => storage.writeFile(path, text)),
     uploadFile: (path, localPath) =>
-      runWrite(path, () => storage.uploadFile(path, getPlainPath(fileStore, localPath), { mimeType: BINARY_MIME_TYPE })),
+      runWrite(path, () =>
+        storage.uploadFile(path, getPlainPath(fileStore, localPath), { mimeType: BINARY_MIME_TYPE }),
+      ),
     downloadFile: (path, localPath) =>
-      runUnlessMissing(() => storage.downloadFile(path, getPlainPath(fileStore, localPath)).then(() => true), false),
+      runUnlessMissing(
+        () => storage.downloadFile(path, getPlainPath(fileStore, localPath)).then(() => true),
+        false,
+      ),
     deleteFile: (path) => runUnlessMissing(() => storage.unlink(path), undefined),
   };
 }

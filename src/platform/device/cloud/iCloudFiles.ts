@@ -78,7 +78,9 @@ export function createICloudFiles(fileStore: FileStore, isConfigured: boolean): 
     readText: (path) => runSignedIn(() => readText(path)),
     writeText: (path, text) => runSignedIn(() => writeText(path, text)),
     uploadFile: (path, localPath) =>
-      runSignedIn(() => storage.uploadFile(path, getPlainPath(fileStore, localPath), { mimeType: BINARY_MIME_TYPE })),
+      runSignedIn(() =>
+        storage.uploadFile(path, getPlainPath(fileStore, localPath), { mimeType: BINARY_MIME_TYPE }),
+      ),
     downloadFile: (path, localPath) => runSignedIn(() => downloadFile(path, localPath)),
     deleteFile: (path) => runSignedIn(() => deleteFile(path)),
   };
