@@ -1,7 +1,7 @@
-import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import type { ReactElement } from 'react';
 
 import { LIST_KIND_LABELS } from '../../constants/listKindLabels';
+import { colors } from '../../constants/theme';
 import { getItemsOfKind } from '../../domain/lists/listItemDetails';
 import type { ListKind } from '../../domain/records';
 import { useListItems } from '../../hooks/useListItems';
@@ -46,7 +46,8 @@ export function ListItemPickerSheet({
     dotColor: item.color,
     description: item.isDone ? 'Counts as done' : undefined,
   }));
-  if (selectedId !== null) options.unshift({ value: null, label: `No ${singular}`, icon: CircleSlash });
+  if (selectedId !== null)
+    options.unshift({ value: null, label: `No ${singular}`, dotColor: colors.borderStrong });
 
   return (
     <OptionSheet

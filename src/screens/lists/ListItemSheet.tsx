@@ -144,5 +144,5 @@ export function ListItemSheet({
 }
 
 const styles = StyleSheet.create({
-  keywords: { maxHeight: 160 },
+  keywords: { minHeight: 120, maxHeight: 160 },
 });
