@@ -85,7 +85,10 @@ export function createPreviewMiddleware(metroMiddleware: RequestListener): Reque
       return;
     }
     void createReply(request, `${method} ${url.slice(API_PREFIX.length)}`)
-      .catch((error: unknown) => ({ status: error instanceof SyntaxError ? 400 : 500, body: String(error) }))
+      .catch((error: unknown) => ({
+        status: (error as Error).name === 'SyntaxError' ? 400 : 500,
+        body: String(error),
+      }))
       .then((reply) => {
         sendReply(rest[0], reply);
       });
