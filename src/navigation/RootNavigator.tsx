@@ -19,6 +19,7 @@ import { ListsScreen } from '../screens/lists/ListsScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { PhotoViewerScreen } from '../screens/photoViewer/PhotoViewerScreen';
+import { ReinspectionScreen } from '../screens/reinspection/ReinspectionScreen';
 import { VisitDetailScreen } from '../screens/visits/VisitDetailScreen';
 import { VisitFormScreen } from '../screens/visits/VisitFormScreen';
 import { RecentlyDeletedScreen } from '../screens/trash/RecentlyDeletedScreen';
@@ -55,6 +56,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
             <Stack.Screen name="VisitForm" component={VisitFormScreen} />
             <Stack.Screen name="FindingDetail" component={FindingDetailScreen} />
+            <Stack.Screen name="Reinspection" component={ReinspectionScreen} />
             <Stack.Screen name="Capture" component={CaptureScreen} options={CAMERA_OPTIONS} />
             <Stack.Screen name="AddPhoto" component={AddPhotoScreen} options={CAMERA_OPTIONS} />
             <Stack.Screen

@@ -1,4 +1,4 @@
-import { and, desc, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { FindingSummary } from '../../domain/findingSummary';
@@ -69,4 +69,17 @@ export function searchFindings(
     orderBy: [...numberOrder, desc(findings.capturedAt)],
     limit,
   });
+}
+
+/** Returns null when the finding has been deleted. */
+export async function getFindingSummary(
+  connection: Connection,
+  findingId: string,
+): Promise<FindingSummary | null> {
+  const [summary] = await getFindingSummaries(connection, {
+    where: eq(findings.id, findingId),
+    orderBy: [],
+    limit: 1,
+  });
+  return summary ?? null;
 }

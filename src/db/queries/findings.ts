@@ -6,7 +6,7 @@ import type { WriteOrigin } from '../../domain/updatedAt';
 import { isOneOf } from '../conditions';
 import type { Connection } from '../Database';
 import { findings } from '../schema';
-import { IS_LIVE_FINDING } from './findingConditions';
+import { IS_LIVE_FINDING, IS_OPEN } from './findingConditions';
 import { updateRecords } from './records';
 import { getLinkedVisitIds } from './visits';
 
@@ -61,4 +61,9 @@ export async function getFindingIds(connection: Connection, condition: SQL | und
 /** Returns the IDs of the live findings that were captured in, or moved to, these visits. */
 export function getOwnFindingIds(connection: Connection, visitIds: readonly string[]): Promise<string[]> {
   return getFindingIds(connection, isOneOf(findings.visitId, visitIds));
+}
+
+/** Like `getOwnFindingIds`, without the findings that are done. */
+export function getOpenFindingIds(connection: Connection, visitIds: readonly string[]): Promise<string[]> {
+  return getFindingIds(connection, and(isOneOf(findings.visitId, visitIds), IS_OPEN));
 }

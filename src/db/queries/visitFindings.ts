@@ -24,6 +24,8 @@ const AREA_ORDER = sql`(
   select ${listItems.order} from ${listItems} where ${listItems.id} = ${findings.areaId} and ${listItems.deletedAt} is null
 ) nulls last`;
 
+export const AREA_AND_NUMBER_ORDER = [AREA_ORDER, findings.areaId, findings.sequenceNumber];
+
 export function matchesVisitFilter({ visitId, searchQuery, fields }: VisitFilter): SQL | undefined {
   return and(belongsToVisit(visitId), matchesListFields(fields), matchesSearch(searchQuery));
 }
@@ -37,7 +39,7 @@ export async function getVisitFindings(
   return {
     findings: await getFindingSummaries(connection, {
       where,
-      orderBy: [AREA_ORDER, findings.areaId, findings.sequenceNumber],
+      orderBy: AREA_AND_NUMBER_ORDER,
       limit,
     }),
     areaCounts: await connection

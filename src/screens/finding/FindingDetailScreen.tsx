@@ -8,8 +8,8 @@ import { VoiceNoteSection } from '../../components/voice/VoiceNoteSection';
 import { useFindingDetail } from '../../hooks/useFindings';
 import type { RootScreenProps } from '../../navigation/routes';
 import { FindingFieldRows } from './FindingFieldRows';
+import { FindingHistory } from './FindingHistory';
 import { FindingMenu } from './FindingMenu';
-import { FindingOriginRows } from './FindingOriginRows';
 import { NoteField } from './NoteField';
 import { PhotoCarousel } from './PhotoCarousel';
 import { ReviewedFooter } from './ReviewedFooter';
@@ -32,7 +32,7 @@ export function FindingDetailScreen({ route }: RootScreenProps<'FindingDetail'>)
             <NoteField finding={finding} />
             <VoiceNoteSection finding={finding} />
             <FindingFieldRows finding={finding} />
-            <FindingOriginRows finding={finding} visit={visit} />
+            <FindingHistory finding={finding} visit={visit} photos={photos} />
           </ScrollBody>
         </Screen>
       )}

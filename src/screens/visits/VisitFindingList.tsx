@@ -15,6 +15,7 @@ import { useOpenFinding } from '../../hooks/useOpenFinding';
 import { usePageLimit } from '../../hooks/usePageLimit';
 import { useVisitFindings, type VisitWithCounts } from '../../hooks/useVisits';
 import { AreaHeading } from './AreaHeading';
+import { ReinspectionPanel } from './ReinspectionPanel';
 import { VisitFilterChips } from './VisitFilterChips';
 import { VisitOverview } from './VisitOverview';
 
@@ -30,6 +31,7 @@ export function VisitFindingList({ visit }: { visit: VisitWithCounts }): ReactEl
   const header = (
     <>
       <VisitOverview visit={visit} />
+      <ReinspectionPanel visit={visit} />
       {visit.findingCount > 0 && (
         <View style={styles.filters}>
           <SearchField

@@ -1,6 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
@@ -10,11 +11,21 @@ import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { IconButton } from '../../components/ui/IconButton';
 import { LIMITS } from '../../constants/limits';
 import type { Visit } from '../../domain/records';
+import { getDeletionRefusal } from '../../domain/reinspection';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useNextVisit } from '../../hooks/useReinspection';
 import { useServiceMutation } from '../../hooks/useServiceMutation';
 import { useToast } from '../../hooks/useToast';
 import { deleteVisit } from '../../services/visits/deleteVisit';
 import { finishVisit, reopenVisit } from '../../services/visits/editVisit';
+import { useStartReinspection } from './useStartReinspection';
+
+function getDeletionMessage(visit: Visit): string {
+  const retention = `in Recently deleted, in Settings, for ${LIMITS.recentlyDeletedDays} days.`;
+  return visit.previousVisitId === null
+    ? `The visit and its findings stay ${retention}`
+    : `Findings from earlier visits are kept, with the status that they had before. This visit’s results and new findings stay ${retention}`;
+}
 
 export function VisitMenu({ visit }: { visit: Visit }): ReactElement {
   const navigation = useAppNavigation();
@@ -22,6 +33,8 @@ export function VisitMenu({ visit }: { visit: Visit }): ReactElement {
   const [openSheet, setOpenSheet] = useState<'menu' | 'delete' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
+  const nextVisit = useNextVisit(visit.id).data;
+  const reinspection = useStartReinspection();
   const finishing = useServiceMutation(finishVisit, {
     onSuccess: () => showToast({ message: 'Visit finished', tone: 'success' }),
   });
@@ -50,6 +63,12 @@ export function VisitMenu({ visit }: { visit: Visit }): ReactElement {
               icon: Pencil,
               onPress: () => navigation.navigate('VisitForm', { visitId: visit.id }),
             },
+            {
+              label: 'Re-inspect',
+              description: 'Check the open findings on a new visit',
+              icon: RefreshCw,
+              onPress: () => reinspection.mutate(visit.id),
+            },
             visit.closedAt === null
               ? { label: 'Finish visit', icon: CircleCheck, onPress: () => finishing.mutate(visit.id) }
               : { label: 'Reopen visit', icon: RotateCcw, onPress: () => reopening.mutate(visit.id) },
@@ -62,10 +81,22 @@ export function VisitMenu({ visit }: { visit: Visit }): ReactElement {
           ]}
         />
       )}
-      {openSheet === 'delete' && (
+      {openSheet === 'delete' && nextVisit && (
+        <ConfirmSheet
+          title="This visit can’t be deleted yet"
+          message={getDeletionRefusal(nextVisit)}
+          confirmLabel="Open that visit"
+          onConfirm={() => {
+            closeSheet();
+            navigation.push('VisitDetail', { visitId: nextVisit.id });
+          }}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'delete' && !nextVisit && (
         <ConfirmSheet
           title="Delete this visit?"
-          message={`The visit and its findings stay in Recently deleted, in Settings, for ${LIMITS.recentlyDeletedDays} days.`}
+          message={getDeletionMessage(visit)}
           confirmLabel="Delete visit"
           isDestructive
           onConfirm={() => {

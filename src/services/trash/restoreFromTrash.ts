@@ -7,6 +7,7 @@ import type { RecordsByEntity } from '../../domain/records';
 import { isBareTombstone } from '../../domain/tombstones';
 import type { TrashItemKey } from '../../domain/trashItem';
 import { createUserWrite, type WriteOrigin } from '../../domain/updatedAt';
+import { restoreVisitResults } from '../reinspection/deleteResults';
 import type { ServiceContext } from '../ServiceContext';
 
 const UNDELETION = { deletedAt: null, trashedAt: null };
@@ -43,6 +44,8 @@ async function undeleteVisit(connection: Connection, visitId: string, origin: Wr
   const name = isBareTombstone('visit', visit) ? PURGED_VISIT_NAME : visit.name;
   await updateRecords(connection, 'visit', [visitId], { ...UNDELETION, name }, origin);
   await deletePurgeMarks(connection, 'visit', [visitId]);
+  if (!isBareTombstone('visit', visit))
+    await restoreVisitResults(connection, visitId, visit.deletedAt, origin);
 }
 
 /** A visit comes back with the findings that were deleted with it. A finding brings back its deleted visit. */

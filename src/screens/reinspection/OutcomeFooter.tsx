@@ -1,0 +1,90 @@
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactElement } from 'react';
+
+import { Button } from '../../components/ui/Button';
+import { ButtonRow } from '../../components/ui/ButtonRow';
+import { Footer } from '../../components/ui/Footer';
+import type { WalkItem } from '../../db/queries/reinspectionResults';
+import { hasErrorCode } from '../../domain/errors';
+import { OUTCOME_LABELS } from '../../domain/reinspection';
+import { usePageTurn } from '../../hooks/usePageTurn';
+import { useServiceContext } from '../../hooks/useServiceContext';
+import { useServiceMutation } from '../../hooks/useServiceMutation';
+import { useToast } from '../../hooks/useToast';
+import { recordOutcome, type OutcomeChange } from '../../services/reinspection/editResult';
+import { DoneStatusSheet } from './DoneStatusSheet';
+
+interface OutcomeFooterProps {
+  item: WalkItem;
+  nextResultId: string | undefined;
+  onShowResult: (resultId: string | undefined) => void;
+}
+
+export function OutcomeFooter({ item, nextResultId, onShowResult }: OutcomeFooterProps): ReactElement {
+  const { haptics } = useServiceContext();
+  const { showToast } = useToast();
+  const [isAskingForStatus, setIsAskingForStatus] = useState(false);
+  const isPageTurning = usePageTurn(item.resultId);
+
+  const undoing = useServiceMutation(recordOutcome, {
+    onSuccess: (_, { resultId }) => onShowResult(resultId),
+  });
+  const recording = useServiceMutation(recordOutcome, {
+    onSuccess: (_, { resultId, outcome }) => {
+      haptics.playFeedback('success');
+      showToast({
+        message: `Marked ${OUTCOME_LABELS[outcome].toLowerCase()}`,
+        tone: outcome === 'fixed' ? 'success' : 'info',
+        action: { label: 'Undo', onPress: () => undoing.mutate({ resultId, outcome: 'pending' }) },
+      });
+      onShowResult(nextResultId);
+    },
+    handleError: (error) => {
+      const isStatusRequired = hasErrorCode(error, 'doneStatusRequired');
+      setIsAskingForStatus(isStatusRequired);
+      return isStatusRequired;
+    },
+  });
+
+  function answer(change: Omit<OutcomeChange, 'resultId'>): void {
+    setIsAskingForStatus(false);
+    recording.mutate({ resultId: item.resultId, ...change });
+  }
+
+  const disabled = isPageTurning || recording.isPending;
+  return (
+    <Footer>
+      <ButtonRow>
+        {item.outcome === 'pending' ? (
+          <Button
+            label="Skip"
+            variant="ghost"
+            disabled={disabled}
+            onPress={() => onShowResult(nextResultId)}
+          />
+        ) : (
+          <Button
+            label="Clear answer"
+            variant="ghost"
+            onPress={() => undoing.mutate({ resultId: item.resultId, outcome: 'pending' })}
+          />
+        )}
+        <Button
+          label="Not fixed"
+          icon={X}
+          variant="secondary"
+          disabled={disabled}
+          onPress={() => answer({ outcome: 'notFixed' })}
+        />
+      </ButtonRow>
+      <Button label="Fixed" icon={Check} disabled={disabled} onPress={() => answer({ outcome: 'fixed' })} />
+      {isAskingForStatus && (
+        <DoneStatusSheet
+          onSelect={(doneStatusId) => answer({ outcome: 'fixed', doneStatusId })}
+          onClose={() => setIsAskingForStatus(false)}
+        />
+      )}
+    </Footer>
+  );
+}

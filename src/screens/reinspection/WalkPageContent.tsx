@@ -1,0 +1,70 @@
+import Camera from 'lucide-react-native/icons/camera';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { FindingPageCard } from '../../components/findings/FindingPageCard';
+import { OutcomeBadge } from '../../components/reinspection/OutcomeBadge';
+import { ResultPhotos } from '../../components/reinspection/ResultPhotos';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { QueryBoundary } from '../../components/ui/QueryBoundary';
+import { ScrollBody } from '../../components/ui/ScrollBody';
+import { TextField } from '../../components/ui/TextField';
+import { sizes } from '../../constants/theme';
+import type { WalkItem } from '../../db/queries/reinspectionResults';
+import { OUTCOME_LABELS } from '../../domain/reinspection';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAutosavedText } from '../../hooks/useAutosavedText';
+import { useDateFormat } from '../../hooks/useDateFormat';
+import { useWalkPage, type WalkPage } from '../../hooks/useReinspection';
+import { editResultNote } from '../../services/reinspection/editResult';
+
+export function WalkPageContent({ item }: { item: WalkItem }): ReactElement {
+  return (
+    <QueryBoundary query={useWalkPage(item.findingId)} errorMessage="Couldn’t load this finding.">
+      {(page) => page && <LoadedPage item={item} page={page} />}
+    </QueryBoundary>
+  );
+}
+
+function LoadedPage({ item, page }: { item: WalkItem; page: WalkPage }): ReactElement {
+  const { resultId, findingId } = item;
+  const navigation = useAppNavigation();
+  const { formatShortDate } = useDateFormat();
+  const storedNote = page.history.find(({ id }) => id === resultId)?.note ?? '';
+  const note = useAutosavedText(storedNote, (context, text) => editResultNote(context, resultId, text));
+  const lastCheck = page.history.findLast(({ id, outcome }) => id !== resultId && outcome !== 'pending');
+
+  return (
+    <ScrollBody>
+      <FindingPageCard finding={page.finding} badges={<OutcomeBadge outcome={item.outcome} />}>
+        {lastCheck && (
+          <AppText variant="caption" color="textSecondary" numberOfLines={3}>
+            {`${OUTCOME_LABELS[lastCheck.outcome]} on ${formatShortDate(lastCheck.visitStartedAt)}`}
+            {lastCheck.note !== null && `: ${lastCheck.note}`}
+          </AppText>
+        )}
+      </FindingPageCard>
+      <ResultPhotos resultId={resultId} photos={page.photos}>
+        <Button
+          label="Add today’s photo"
+          icon={Camera}
+          variant="ghost"
+          onPress={() => navigation.navigate('AddPhoto', { findingId, reinspectionResultId: resultId })}
+        />
+      </ResultPhotos>
+      <TextField
+        label="Today’s note"
+        isLabelHidden
+        placeholder="Add a note (optional)"
+        multiline
+        style={styles.note}
+        {...note}
+      />
+    </ScrollBody>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { minHeight: sizes.touchTarget },
+});

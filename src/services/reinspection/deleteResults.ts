@@ -1,0 +1,100 @@
+/**
+ * Deleting a re-inspection puts back the statuses that it changed, and restoring it changes them again. For
+ * that, a deleted result's `previousStatusId` holds the status that its finding had just before the deletion.
+ */
+import type { Connection } from '../../db/Database';
+import { getListItems } from '../../db/queries/listItems';
+import { getRecords, updateRecords } from '../../db/queries/records';
+import { getResultPhotoIds, getVisitResults } from '../../db/queries/reinspectionResults';
+import { addManualFields } from '../../domain/manualFields';
+import type { Finding, ReinspectionResult } from '../../domain/records';
+import { getStatusWithoutResult } from '../../domain/reinspection';
+import { isDoneStatus } from '../../domain/review';
+import { isBareTombstone } from '../../domain/tombstones';
+import type { WriteOrigin } from '../../domain/updatedAt';
+
+type StatusRule = (result: ReinspectionResult, finding: Finding) => string | null;
+
+/** Gives each checked result's finding the status that `getStatusId` returns, and the result the replaced one. */
+async function swapStatuses(
+  connection: Connection,
+  results: readonly ReinspectionResult[],
+  getStatusId: StatusRule,
+  origin: WriteOrigin,
+): Promise<void> {
+  const checkedResults = results.filter((result) => result.outcome !== 'pending');
+  const findings = await getRecords(
+    connection,
+    'finding',
+    checkedResults.map((result) => result.findingId),
+  );
+  const findingsById = new Map(findings.map((finding) => [finding.id, finding]));
+  for (const result of checkedResults) {
+    const finding = findingsById.get(result.findingId);
+    // A purged finding must stay a bare tombstone.
+    if (finding === undefined || isBareTombstone('finding', finding)) continue;
+    const statusId = getStatusId(result, finding);
+    if (statusId === finding.statusId) continue;
+    const manualFields = addManualFields(finding.manualFields, ['statusId']);
+    await updateRecords(connection, 'finding', [finding.id], { statusId, manualFields }, origin);
+    await updateRecords(
+      connection,
+      'reinspectionResult',
+      [result.id],
+      { previousStatusId: finding.statusId },
+      origin,
+    );
+  }
+}
+
+async function setDeletedAt(
+  connection: Connection,
+  results: readonly ReinspectionResult[],
+  { from, to }: Record<'from' | 'to', number | null>,
+  origin: WriteOrigin,
+): Promise<void> {
+  const photoIds = await getResultPhotoIds(connection, results, from);
+  await updateRecords(connection, 'photo', photoIds, { deletedAt: to }, origin);
+  await updateRecords(
+    connection,
+    'reinspectionResult',
+    results.map((result) => result.id),
+    { deletedAt: to },
+    origin,
+  );
+}
+
+/** Deletes a visit's results and their photos with the visit's `deletedAt`. */
+export async function deleteVisitResults(
+  connection: Connection,
+  visitId: string,
+  deletedAt: number,
+  origin: WriteOrigin,
+): Promise<void> {
+  const results = await getVisitResults(connection, visitId, null);
+  const listItems = await getListItems(connection);
+  await swapStatuses(
+    connection,
+    results,
+    (result, { statusId }) => getStatusWithoutResult(result, statusId, listItems),
+    origin,
+  );
+  await setDeletedAt(connection, results, { from: null, to: deletedAt }, origin);
+}
+
+/** Restores the results and photos that were deleted with a visit at `deletedAt`. */
+export async function restoreVisitResults(
+  connection: Connection,
+  visitId: string,
+  deletedAt: number,
+  origin: WriteOrigin,
+): Promise<void> {
+  const deletedResults = await getVisitResults(connection, visitId, deletedAt);
+  const listItems = await getListItems(connection);
+  const getStatusId: StatusRule = ({ outcome, previousStatusId }, { statusId }) => {
+    if (isDoneStatus(statusId, listItems)) return statusId;
+    return outcome === 'fixed' && isDoneStatus(previousStatusId, listItems) ? previousStatusId : statusId;
+  };
+  await swapStatuses(connection, deletedResults, getStatusId, origin);
+  await setDeletedAt(connection, deletedResults, { from: deletedAt, to: null }, origin);
+}
