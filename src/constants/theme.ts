@@ -107,9 +107,12 @@ export const sizes = {
   row: 52,
   sheetRow: 56,
   icon: 24,
+  rowIcon: 22,
   iconSmall: 20,
   maxContentWidth: 640,
   maxFontScale: 2,
+  /** Display text starts large, and a word of it would not fit on a line at `maxFontScale`. */
+  maxDisplayFontScale: 1.4,
 } as const;
 
 export const shadows = {

@@ -18,7 +18,7 @@ export function AppText({
 }: AppTextProps): ReactElement {
   return (
     <Text
-      maxFontSizeMultiplier={sizes.maxFontScale}
+      maxFontSizeMultiplier={variant === 'display' ? sizes.maxDisplayFontScale : sizes.maxFontScale}
       {...textProps}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
     />

@@ -7,7 +7,7 @@ import { AppText } from './AppText';
 export function LargeTitleHeader({ title, right }: { title: string; right?: ReactNode }): ReactElement {
   return (
     <View style={styles.header}>
-      <AppText role="heading" variant="display" maxFontSizeMultiplier={1.4}>
+      <AppText role="heading" variant="display">
         {title}
       </AppText>
       {right}

@@ -69,15 +69,15 @@ export function OptionSheet<Value extends string | null>({
           style={styles.search}
         />
       )}
-      {onCreate && isNewLabel && (
-        <RowLayout
-          isInSheet
-          icon={Plus}
-          label={`Add “${searchText.trim()}”`}
-          onPress={() => onCreate(searchText.trim())}
-        />
-      )}
       <View style={[styles.list, { height: listHeight }]}>
+        {onCreate && isNewLabel && (
+          <RowLayout
+            isInSheet
+            icon={Plus}
+            label={`Add “${searchText.trim()}”`}
+            onPress={() => onCreate(searchText.trim())}
+          />
+        )}
         <FlashList
           data={matches}
           keyExtractor={(option) => String(option.value)}
@@ -99,7 +99,13 @@ export function OptionSheet<Value extends string | null>({
                 icon={item.icon}
                 isChecked={isChecked}
                 onPress={() => onSelect(item.value)}
-                leading={item.dotColor !== undefined && <ColorDot color={item.dotColor} />}
+                leading={
+                  item.dotColor !== undefined && (
+                    <View style={styles.dot}>
+                      <ColorDot color={item.dotColor} />
+                    </View>
+                  )
+                }
                 trailing={<Checkbox isChecked={isChecked} isRound={!isMultiple} />}
               />
             );
@@ -113,5 +119,6 @@ export function OptionSheet<Value extends string | null>({
 const styles = StyleSheet.create({
   search: { marginHorizontal: spacing.md, marginBottom: 12 },
   list: { flexShrink: 1, maxHeight: 9 * sizes.sheetRow },
+  dot: { alignItems: 'center', width: sizes.rowIcon },
   empty: { padding: spacing.lg },
 });

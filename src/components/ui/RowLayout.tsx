@@ -36,7 +36,7 @@ export function RowLayout(props: RowLayoutProps): ReactElement {
   const content = (
     <>
       {props.leading}
-      {icon && <Icon icon={icon} color={isDestructive ? 'critical' : 'link'} size={22} />}
+      {icon && <Icon icon={icon} color={isDestructive ? 'critical' : 'link'} size={sizes.rowIcon} />}
       <View style={styles.texts}>
         <View style={styles.line}>
           <AppText color={isDestructive ? 'critical' : 'text'} style={styles.label}>

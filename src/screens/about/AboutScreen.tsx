@@ -30,13 +30,13 @@ export function AboutScreen({ navigation }: RootScreenProps<'About'>): ReactElem
           <Row
             icon={ShieldCheck}
             label="Privacy"
-            description="No account, no servers, no analytics"
+            description="No account, no tracking"
             onPress={() => navigation.navigate('Privacy')}
           />
           <Row
             icon={Scale}
             label="Licences"
-            description="The libraries and font that we use"
+            description="Libraries and typeface"
             onPress={() => navigation.navigate('Licenses')}
           />
         </RowGroup>

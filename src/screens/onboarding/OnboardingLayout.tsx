@@ -40,7 +40,7 @@ export function OnboardingLayout({
         </View>
       </View>
       <ScrollBody contentStyle={styles.body}>
-        <AppText role="heading" variant="display" maxFontSizeMultiplier={1.4}>
+        <AppText role="heading" variant="display">
           {title}
         </AppText>
         <AppText color="textSecondary" style={styles.introduction}>

@@ -4,7 +4,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import Camera from 'lucide-react-native/icons/camera';
 import Mic from 'lucide-react-native/icons/mic';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/ui/AppText';
 import { Badge } from '../../components/ui/Badge';
@@ -15,6 +15,9 @@ import { spacing } from '../../constants/theme';
 import { usePermission } from '../../hooks/usePermission';
 import type { PermissionName } from '../../platform/Permissions';
 import { OnboardingLayout } from './OnboardingLayout';
+
+/** With less room than this at the default text size, the button moves below the explanation. */
+const MIN_EXPLANATION_WIDTH = 180;
 
 interface PermissionCardProps {
   name: PermissionName;
@@ -64,15 +67,16 @@ export function PermissionsStep({ onBack, onFinish, isFinishing }: PermissionsSt
 
 function PermissionCard({ name, icon, title, reason }: PermissionCardProps): ReactElement {
   const { status, requestPermission } = usePermission(name);
+  const { fontScale } = useWindowDimensions();
   const isDenied = status === 'denied';
   return (
     <Card style={styles.card}>
-      <View style={styles.explanation}>
+      <View style={[styles.explanation, { flexBasis: MIN_EXPLANATION_WIDTH * fontScale }]}>
         <IconCircle icon={icon} />
         <View style={styles.texts}>
           <AppText variant="bodyBold">{title}</AppText>
           <AppText variant="caption" color="textSecondary">
-            {isDenied ? 'Off. You can turn it on in your phone’s settings.' : reason}
+            {isDenied ? 'Turned off in your phone’s settings.' : reason}
           </AppText>
         </View>
       </View>
@@ -98,6 +102,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: spacing.sm,
   },
-  explanation: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, flexBasis: 180, gap: 12 },
+  explanation: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, flexShrink: 1, gap: 12 },
   texts: { flex: 1 },
 });

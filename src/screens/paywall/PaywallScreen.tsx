@@ -1,7 +1,7 @@
 import Crown from 'lucide-react-native/icons/crown';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
@@ -17,8 +17,13 @@ import { getPaywallText } from './paywallText';
 import { ProFeatureList } from './ProFeatureList';
 import { PurchasePanel } from './PurchasePanel';
 
+/** On a shorter display the heading shrinks, so that the features show above the footer. */
+const MIN_FULL_HEIGHT = 700;
+
 export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>): ReactElement {
   const planQuery = usePlan();
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_FULL_HEIGHT;
 
   // A slow purchase can finish after the user has left, and must not close another screen.
   function closePaywall(): void {
@@ -42,8 +47,13 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
           return (
             <ScrollView bounces={false} contentContainerStyle={styles.content}>
               <View style={styles.hero}>
-                <IconCircle icon={Crown} size={64} color="onAccent" background="accent" />
-                <AppText role="heading" variant="display" color="onDark" maxFontSizeMultiplier={1.4}>
+                {!isCompact && <IconCircle icon={Crown} size={64} color="onAccent" background="accent" />}
+                <AppText
+                  role="heading"
+                  variant={isCompact ? 'title' : 'display'}
+                  style={isCompact && styles.compactTitle}
+                  color="onDark"
+                >
                   {title}
                 </AppText>
                 <AppText color="onDarkSecondary">{introduction}</AppText>
@@ -62,11 +72,18 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  hero: { gap: 12, padding: spacing.lg },
-  features: {
+  hero: {
     flexGrow: 1,
-    gap: 14,
-    padding: spacing.lg,
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  compactTitle: { marginEnd: spacing.xl },
+  features: {
+    gap: 12,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 20,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.page,
