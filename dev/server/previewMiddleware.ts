@@ -7,6 +7,7 @@ import { z } from 'zod';
 
 import { listSamplePhotoNames, loadSamplePhoto } from '../samplePhotos/loadSamplePhotos';
 import { isLocalRequest } from './isLocalRequest';
+import { printWithChromium } from './printWithChromium';
 
 const API_PREFIX = '/preview-api/';
 const SAMPLE_PHOTO_PREFIX = 'GET sample-photos/';
@@ -36,7 +37,6 @@ async function handlePrintRequest(request: IncomingMessage): Promise<Reply> {
   }
   const result = printRequestSchema.safeParse(await json(request));
   if (!result.success) return { status: 400, body: z.prettifyError(result.error) };
-  const { printWithChromium } = await import('./printWithChromium');
   return { contentType: 'application/pdf', body: await printWithChromium(result.data) };
 }
 

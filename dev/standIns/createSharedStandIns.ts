@@ -43,5 +43,3 @@ export function createSharedStandIns({
     transcriber: createStandInTranscriber(),
   };
 }
-
-export type SharedStandIns = ReturnType<typeof createSharedStandIns>;

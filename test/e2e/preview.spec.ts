@@ -29,3 +29,15 @@ test('a large window shows the app in a phone frame beside its controls', async 
   });
   await expect(page.getByRole('button', { name: 'Offline' })).toBeVisible();
 });
+
+test('the dev server prints a PDF for the preview', async ({ page }) => {
+  await openPreview(page, 'empty');
+
+  const pdfText = await page.evaluate(async () => {
+    const margins = { top: 0, right: 0, bottom: 0, left: 0 };
+    const uri = await window.snagwren.printer.printHtml({ html: '<p>Gutter</p>', paperSize: 'a4', margins });
+    return (await fetch(uri)).text();
+  });
+
+  expect(pdfText).toMatch(/^%PDF-/);
+});
