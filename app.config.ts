@@ -7,6 +7,15 @@ import { colors } from './src/constants/theme';
 
 const APPLICATION_ID = 'com.snagwren.app';
 
+// Sync is set up on a platform only when its value is present. docs/sync.md has the steps.
+const iCloudContainerId = process.env.SNAGWREN_ICLOUD_CONTAINER_ID;
+const googleWebClientId = process.env.SNAGWREN_GOOGLE_WEB_CLIENT_ID;
+
+/** The plugin adds iCloud entitlements, with which a build cannot be signed unless the container exists. */
+const iCloudPlugins: ExpoConfig['plugins'] = iCloudContainerId
+  ? [['react-native-cloud-storage', { iCloudContainerIdentifier: iCloudContainerId }]]
+  : [];
+
 // Several plugins write each purpose string, and the last one wins, so each gets the same text.
 const cameraPermission = 'Snagwren uses the camera to photograph your findings.';
 const microphonePermission = 'Snagwren uses the microphone to record your voice notes.';
@@ -62,7 +71,9 @@ const config: ExpoConfig = {
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
+  extra: { sync: { iCloudContainerId, googleWebClientId } },
   plugins: [
+    ...iCloudPlugins,
     ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
     ['expo-camera', { cameraPermission, microphonePermission, barcodeScannerEnabled: false }],
     ['expo-image-picker', { photosPermission, cameraPermission, microphonePermission }],

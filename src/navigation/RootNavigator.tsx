@@ -20,6 +20,7 @@ import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { PhotoViewerScreen } from '../screens/photoViewer/PhotoViewerScreen';
 import { ReinspectionScreen } from '../screens/reinspection/ReinspectionScreen';
+import { SyncScreen } from '../screens/sync/SyncScreen';
 import { VisitDetailScreen } from '../screens/visits/VisitDetailScreen';
 import { VisitFormScreen } from '../screens/visits/VisitFormScreen';
 import { RecentlyDeletedScreen } from '../screens/trash/RecentlyDeletedScreen';
@@ -73,6 +74,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="ExportBackup" component={ExportBackupScreen} />
             <Stack.Screen name="RestoreBackup" component={RestoreBackupScreen} />
             <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
+            <Stack.Screen name="Sync" component={SyncScreen} />
           </Stack.Navigator>
         </NavigationContainer>
       )}

@@ -1,13 +1,15 @@
 import { Image } from 'expo-image';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { colors } from '../../constants/theme';
 import type { ImageVariant } from '../../domain/derivedImages';
-import { getUserMessage } from '../../domain/errors';
+import { getUserMessage, hasErrorCode } from '../../domain/errors';
 import type { AnnotatedPhoto } from '../../domain/records';
 import { useDerivedImage } from '../../hooks/useDerivedImage';
+import { useIsDownloading } from '../../hooks/useIsDownloading';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { PhotoMessage } from './PhotoMessage';
 
@@ -32,8 +34,11 @@ export function PhotoImage({
 }: PhotoImageProps): ReactElement {
   const { fileStore } = useServiceContext();
   const { data: image, error } = useDerivedImage(photo, variant);
+  const isDownloading = useIsDownloading(photo.filePath, hasErrorCode(error, 'photoMissing'));
 
   function renderContent(): ReactElement | null {
+    if (isDownloading)
+      return <PhotoMessage icon={CloudDownload} message="Downloading photo…" isDark={isDark} />;
     if (error) {
       const message = getUserMessage(error, 'Couldn’t show this photo.');
       return <PhotoMessage icon={ImageOff} message={message} isDark={isDark} />;

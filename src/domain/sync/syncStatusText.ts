@@ -25,7 +25,8 @@ export function getSyncTitle(status: SyncStatus): string {
 /** What the status means for the user's work, and what to do next. */
 export function getSyncDetail(status: SyncStatus, providerName: string): string {
   const details: Record<SyncStatus['type'], string> = {
-    notConfigured: 'This version of Snagwren was built without cloud storage. Use a backup to move your work to another phone.',
+    notConfigured:
+      'This version of Snagwren was built without cloud storage. Use a backup to move your work to another phone.',
     off: `Keep the same visits, findings and photos on all your devices, through your own ${providerName}.`,
     paused: `Nothing has been deleted, here or in ${providerName}. Sync carries on when you renew.`,
     updateRequired: 'Another device has a newer version. Its changes are kept, and appear once you update.',
@@ -58,7 +59,8 @@ export function getAttentionMessage(status: SyncStatus): string | null {
   if (trashedCount > 0) return getTrashedNotice(trashedCount);
   if (type === 'paused') return 'Sync is paused because Pro has ended';
   if (type === 'updateRequired') return getSyncTitle(status);
-  if (type === 'syncing' || type === 'upToDate') return damagedCount > 0 ? getDamagedNotice(damagedCount) : null;
+  if (type === 'syncing' || type === 'upToDate')
+    return damagedCount > 0 ? getDamagedNotice(damagedCount) : null;
   // Being offline is normal on site, and matters only once there is something to send.
   if (type === 'unreachable') {
     return outgoingCount > 0 ? `${formatCount(outgoingCount, 'item')} waiting for a connection` : null;

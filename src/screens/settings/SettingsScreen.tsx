@@ -10,6 +10,7 @@ import { ListsRow } from './ListsRow';
 import { AppLockRow } from './AppLockRow';
 import { PlanCard } from './PlanCard';
 import { RestorePurchasesRow } from './RestorePurchasesRow';
+import { SyncRows } from './SyncRows';
 
 export function SettingsScreen(): ReactElement {
   return (
@@ -23,6 +24,7 @@ export function SettingsScreen(): ReactElement {
         </RowGroup>
         <RowGroup title="Your data">
           <BackupRows />
+          <SyncRows />
           <AppLockRow />
         </RowGroup>
         <RowGroup title="Snagwren">

@@ -21,7 +21,9 @@ export function SyncRows(): ReactElement {
   function describeStatus(shownStatus: SyncStatus): string {
     const { type, lastSyncedAt } = shownStatus;
     const title = getSyncTitle(shownStatus);
-    return type === 'upToDate' && lastSyncedAt !== null ? `${title} · ${formatRelativeDateTime(lastSyncedAt)}` : title;
+    return type === 'upToDate' && lastSyncedAt !== null
+      ? `${title} · ${formatRelativeDateTime(lastSyncedAt)}`
+      : title;
   }
 
   if (status?.type === 'notConfigured') {

@@ -38,14 +38,18 @@ export function SyncAction({ type }: { type: SyncStatusType }): ReactElement {
   const { cloudFiles } = useServiceContext();
   const syncSwitch = useSyncSwitch();
   const signIn = useServiceMutation(signInToCloud, { errorMessage: 'Couldn’t sign in. Try again.' });
-  const syncNow = useServiceMutation((context) => runSync(context), { errorMessage: 'Couldn’t sync. Try again.' });
+  const syncNow = useServiceMutation((context) => runSync(context), {
+    errorMessage: 'Couldn’t sync. Try again.',
+  });
 
   if (type === 'accountChanged') return <AcceptAccountButton />;
   if (type === 'notConfigured') {
     return <Button label="Export backup" onPress={() => navigation.navigate('ExportBackup')} />;
   }
   if (type === 'off') {
-    return <Button label="Turn on sync" isLoading={syncSwitch.isPending} onPress={() => syncSwitch.mutate(true)} />;
+    return (
+      <Button label="Turn on sync" isLoading={syncSwitch.isPending} onPress={() => syncSwitch.mutate(true)} />
+    );
   }
   if (type === 'paused') {
     return <Button label="Renew Pro" onPress={() => navigation.navigate('Paywall', { feature: 'sync' })} />;
@@ -53,5 +57,12 @@ export function SyncAction({ type }: { type: SyncStatusType }): ReactElement {
   if (type === 'signedOut' && cloudFiles.signIn !== null) {
     return <Button label="Sign in" isLoading={signIn.isPending} onPress={() => signIn.mutate()} />;
   }
-  return <Button label="Sync now" icon={RefreshCw} isLoading={syncNow.isPending} onPress={() => syncNow.mutate()} />;
+  return (
+    <Button
+      label="Sync now"
+      icon={RefreshCw}
+      isLoading={syncNow.isPending}
+      onPress={() => syncNow.mutate()}
+    />
+  );
 }

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { SyncStatusStrip } from '../../components/sync/SyncStatusStrip';
 import { Button } from '../../components/ui/Button';
 import { CardList } from '../../components/ui/CardList';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -33,6 +34,7 @@ export function VisitsScreen(): ReactElement {
         title="Visits"
         right={hasVisits && <Button {...newVisitAction} variant="secondary" />}
       />
+      <SyncStatusStrip />
       {hasVisits && (
         <SearchField
           label="Search all findings"
