@@ -13,6 +13,7 @@ import { openBrowserSqlExecutor } from './browserSqlExecutor';
 import { getBrowserLocale } from './browserLocale';
 import { createToneWav } from './demo/createToneWav';
 import { createPreviewCloudFiles } from './previewCloud';
+import { loadPreviewReportFonts } from './loadPreviewReportFonts';
 import { previewGraphics } from './previewGraphics';
 import { previewStorage, scenarioName } from './previewStorage';
 
@@ -36,6 +37,7 @@ export async function createPreviewDependencies() {
     fileStore,
     getLocale: getBrowserLocale,
     graphics: previewGraphics,
+    loadReportFonts: loadPreviewReportFonts,
     logError: (error: unknown): void => {
       console.error('logError:', error);
     },

@@ -21,6 +21,8 @@ import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { PhotoViewerScreen } from '../screens/photoViewer/PhotoViewerScreen';
 import { ReinspectionScreen } from '../screens/reinspection/ReinspectionScreen';
 import { SyncScreen } from '../screens/sync/SyncScreen';
+import { ReportProfileScreen } from '../screens/reportProfile/ReportProfileScreen';
+import { ReportBuilderScreen } from '../screens/reports/ReportBuilderScreen';
 import { VisitDetailScreen } from '../screens/visits/VisitDetailScreen';
 import { VisitFormScreen } from '../screens/visits/VisitFormScreen';
 import { RecentlyDeletedScreen } from '../screens/trash/RecentlyDeletedScreen';
@@ -66,6 +68,8 @@ export function RootNavigator(): ReactElement {
               options={DRAGGING_SCREEN_OPTIONS}
             />
             <Stack.Screen name="Annotate" component={AnnotateScreen} options={DRAGGING_SCREEN_OPTIONS} />
+            <Stack.Screen name="ReportBuilder" component={ReportBuilderScreen} />
+            <Stack.Screen name="ReportProfile" component={ReportProfileScreen} />
             <Stack.Screen name="Paywall" component={PaywallScreen} />
             <Stack.Screen name="About" component={AboutScreen} />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />

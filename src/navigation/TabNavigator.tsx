@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import { LapseNotice } from '../components/billing/LapseNotice';
+import { ReportsScreen } from '../screens/reports/ReportsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { VisitsScreen } from '../screens/visits/VisitsScreen';
 import type { TabParamList } from './routes';
@@ -14,6 +15,7 @@ export function TabNavigator(): ReactElement {
     <>
       <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
         <Tab.Screen name="Visits" component={VisitsScreen} />
+        <Tab.Screen name="Reports" component={ReportsScreen} />
         <Tab.Screen name="Settings" component={SettingsScreen} />
       </Tab.Navigator>
       <LapseNotice />

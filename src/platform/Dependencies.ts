@@ -20,6 +20,7 @@ import type { Permissions } from './Permissions';
 import type { PhotoLibrary } from './PhotoLibrary';
 import type { Printer } from './Printer';
 import type { Recorder } from './Recorder';
+import type { ReportFonts } from './ReportFonts';
 import type { SecureStore } from './SecureStore';
 import type { ShareSheet } from './ShareSheet';
 import type { SqlExecutor } from './SqlExecutor';
@@ -45,6 +46,7 @@ export interface Dependencies {
   getLocale: () => Locale;
   graphics: Graphics;
   haptics: Haptics;
+  loadReportFonts: () => Promise<ReportFonts>;
   /** Records an error that no screen shows, such as the failure of a background job. */
   logError: (error: unknown) => void;
   network: Network;

@@ -11,6 +11,7 @@ import { DIRECTORIES } from '../../src/constants/directories';
 import type { Dependencies } from '../../src/platform/Dependencies';
 import type { Locale } from '../../src/platform/Locale';
 import { createFakeCloudFiles } from '../cloudstore.fake';
+import { loadNodeReportFonts } from './loadNodeReportFonts';
 import { createNodeFileStore } from './nodeFileStore';
 import { createNodeGraphics } from './nodeGraphics';
 import { createNodeMediaStandIns } from './nodeMediaStandIns';
@@ -56,6 +57,7 @@ export async function createNodeDependencies(containerDirectory: string, standIn
     fileStore,
     getLocale: (): Locale => ({ languageTag: 'en-GB', regionCode: 'GB', uses24HourClock: true }),
     graphics: await createNodeGraphics(),
+    loadReportFonts: loadNodeReportFonts,
     logError: (error: unknown): void => {
       console.error(error);
     },

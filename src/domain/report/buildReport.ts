@@ -109,6 +109,7 @@ export function buildReport(source: ReportSource, options: BuildOptions): Report
     title: getReportTitle(source),
     subtitle:
       request.scope.type === 'dateRange' ? formatDateRange(request.scope, locale) : (visit?.site ?? null),
+    author: profile?.inspectorName ?? profile?.companyName ?? null,
     companyName: profile?.companyName ?? null,
     contactLine: profile?.contactLine ?? null,
     logo,

@@ -10,13 +10,16 @@ import { subMonths } from 'date-fns/subMonths';
 import { formatLongDate, type DateLocale } from '../formatDates';
 import type { DateRange } from './reportRequest';
 
-/** Returns the range that covers both local days in full, whichever comes first. */
+/** Returns the range that covers both local days in full. */
 export function createDateRange(firstDay: number | Date, lastDay: number | Date): DateRange {
-  const times = [Number(firstDay), Number(lastDay)];
-  return {
-    startsAt: startOfDay(Math.min(...times)).getTime(),
-    endsAt: endOfDay(Math.max(...times)).getTime(),
-  };
+  return { startsAt: startOfDay(firstDay).getTime(), endsAt: endOfDay(lastDay).getTime() };
+}
+
+/** Moves one end to `day`. The other end follows when it would otherwise be on the wrong side. */
+export function moveRangeEnd({ startsAt, endsAt }: DateRange, end: keyof DateRange, day: number): DateRange {
+  return end === 'startsAt'
+    ? createDateRange(day, Math.max(day, endsAt))
+    : createDateRange(Math.min(startsAt, day), day);
 }
 
 export function createLastDaysRange(dayCount: number, now: number): DateRange {

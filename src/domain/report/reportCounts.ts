@@ -28,6 +28,15 @@ const FORMAT_BYTES = {
   csv: { base: 100, perFinding: 260 },
 };
 
+export function estimateFileSize(
+  findingCount: number,
+  photoCount: number,
+  { format, photoQuality }: Pick<ReportRequest, 'format' | 'photoQuality'>,
+): number {
+  const { base, perFinding } = FORMAT_BYTES[format];
+  return base + findingCount * perFinding + photoCount * BYTES_PER_PHOTO[photoQuality];
+}
+
 function sumField(
   groups: readonly FindingGroup[],
   field: 'findingCount' | 'inboxCount' | 'photoCount',
@@ -49,13 +58,12 @@ export function getReportCounts(
       'findingCount',
     ),
   ]);
-  const { base, perFinding } = FORMAT_BYTES[format];
   return {
     bySection: Object.fromEntries(sectionCounts) as Record<ReportSection, number>,
     findingCount,
     photoCount,
     omittedCount: sumField(groups, 'findingCount') - findingCount,
     inboxCount: sumField(groups, 'inboxCount'),
-    estimatedBytes: base + findingCount * perFinding + photoCount * BYTES_PER_PHOTO[photoQuality],
+    estimatedBytes: estimateFileSize(findingCount, photoCount, { format, photoQuality }),
   };
 }

@@ -1,4 +1,5 @@
 /** The content of a report, worded and ordered. The PDF and Word writers only lay it out. */
+import { formatCount } from '../formatQuantities';
 import type { ImageFile, ReportSection } from '../records';
 import type { PaperSize } from './reportRequest';
 
@@ -12,7 +13,7 @@ export interface ReportImage extends ImageFile {
 export interface ReportPhoto {
   /** "Photo 2 of finding #7". */
   description: string;
-  /** Printed under the photo. */
+  /** Printed above the photo. */
   caption: string | null;
   /** Null when the file is missing or unreadable. */
   image: ReportImage | null;
@@ -72,6 +73,7 @@ export interface Report {
   kind: string;
   title: string;
   subtitle: string | null;
+  author: string | null;
   companyName: string | null;
   contactLine: string | null;
   logo: ReportImage | null;
@@ -97,4 +99,15 @@ export const REPORT_LABELS = {
 
 export function describeMissingImage(description: string): string {
   return `${description} is missing.`;
+}
+
+const MAX_LISTED_WARNINGS = 5;
+
+/** Joins the first warnings into one paragraph. Each missing photo is also named where it would print. */
+export function summarizeWarnings(warnings: readonly string[]): string {
+  const listedWarnings = warnings.slice(0, MAX_LISTED_WARNINGS).join(' ');
+  const otherCount = warnings.length - MAX_LISTED_WARNINGS;
+  return otherCount > 0
+    ? `${listedWarnings} ${formatCount(otherCount, 'more is', 'more are')} missing.`
+    : listedWarnings;
 }

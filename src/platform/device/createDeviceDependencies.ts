@@ -24,6 +24,7 @@ import { deviceShareSheet } from './deviceShareSheet';
 import { openDeviceSqlExecutor } from './deviceSqlExecutor';
 import { deviceTranscriber } from './deviceTranscriber';
 import { unavailableBilling } from './unavailableBilling';
+import { loadDeviceReportFonts } from './loadDeviceReportFonts';
 
 /** Writes to the system log only: nothing leaves the phone. */
 function logError(error: unknown): void {
@@ -48,6 +49,7 @@ export function createDeviceDependencies(): Dependencies {
     getLocale: getDeviceLocale,
     graphics: deviceGraphics,
     haptics: createDeviceHaptics(logError),
+    loadReportFonts: loadDeviceReportFonts,
     logError,
     network: createDeviceNetwork(),
     openSqlExecutor: openDeviceSqlExecutor,

@@ -9,6 +9,7 @@ import { BackupPrompt, BackupRows } from './BackupRows';
 import { ListsRow } from './ListsRow';
 import { AppLockRow } from './AppLockRow';
 import { PlanCard } from './PlanCard';
+import { ReportProfileRow } from './ReportProfileRow';
 import { RestorePurchasesRow } from './RestorePurchasesRow';
 import { SyncRows } from './SyncRows';
 
@@ -21,6 +22,7 @@ export function SettingsScreen(): ReactElement {
         <BackupPrompt />
         <RowGroup title="Your work">
           <ListsRow />
+          <ReportProfileRow />
         </RowGroup>
         <RowGroup title="Your data">
           <BackupRows />

@@ -1,0 +1,120 @@
+import { formatNumber } from '../../../domain/formatQuantities';
+import { arrangePhotoRows, type PhotoCell, type PhotoRow, type Size } from '../../../domain/report/photoRows';
+import {
+  describeMissingImage,
+  REPORT_LABELS,
+  type ReportFinding,
+  type ReportParagraph,
+  type SectionContent,
+} from '../../../domain/report/reportModel';
+import {
+  createBlock,
+  escapeHtml,
+  estimateLineCount,
+  keepTogether,
+  keepWithFlowingText,
+  renderBadge,
+  renderImage,
+  renderText,
+  type HtmlBlock,
+} from './htmlBlock';
+
+/** Text up to this height stays on one page with its title and first photos. */
+const MAX_UNBROKEN_TEXT_HEIGHT = 220;
+const NUMBER_WIDTH = 48;
+const BADGE_WIDTH = 84;
+const DIVIDER = createBlock('<div class="divider"></div>', 13);
+
+function createHead({ number, title, badges, details }: ReportFinding, width: number): HtmlBlock {
+  const titleLineCount = estimateLineCount(title, 15.5, width - NUMBER_WIDTH - BADGE_WIDTH * badges.length);
+  return createBlock(
+    `<table class="finding"><tr><td class="fit"><span class="number">${number}</span></td>` +
+      `<td><h3>${renderText(title)}</h3></td><td class="fit">${badges.map(renderBadge).join('')}</td></tr></table>` +
+      `<div class="details small">${details.map(renderText).join(' · ')}</div>`,
+    16 + 22 * titleLineCount + 17 * estimateLineCount(details.join(' · '), 11.5, width),
+  );
+}
+
+function renderParagraph({ label, tone, text }: ReportParagraph): string {
+  if (label === null) return `<p class="text">${escapeHtml(text)}</p>`;
+  const labelHtml = tone === null ? `<span class="muted">${label}</span>` : `<b class="${tone}">${label}</b>`;
+  return `<p class="text">${labelHtml} ${renderText(text)}</p>`;
+}
+
+function createText(paragraphs: readonly ReportParagraph[], width: number): HtmlBlock {
+  const heights = paragraphs.map(
+    ({ label, text }) => 4 + 19 * estimateLineCount(`${label ?? ''}${text}`, 13, width),
+  );
+  return createBlock(
+    paragraphs.map(renderParagraph).join(''),
+    heights.reduce((total, height) => total + height, 0),
+  );
+}
+
+function renderPhotoCell(cell: PhotoCell | null): string {
+  if (cell === null) return '<td></td>';
+  const { photo, width, height } = cell;
+  const caption = photo.caption === null ? '' : `<div class="small">${photo.caption}</div>`;
+  const content = photo.image
+    ? renderImage(cell)
+    : `<div class="missing" style="width:${width}px;height:${height}px">${escapeHtml(describeMissingImage(photo.description))}</div>`;
+  return `<td>${caption}${content}</td>`;
+}
+
+function createPhotoRow({ isComparison, cells, height }: PhotoRow): HtmlBlock {
+  return createBlock(
+    `<table class="photos${isComparison ? ' comparison' : ''}"><tr>${cells.map(renderPhotoCell).join('')}</tr></table>`,
+    height + (isComparison ? 27 : 7),
+    cells.flatMap((cell) => cell?.photo.image ?? []),
+  );
+}
+
+/** `lead` is the section bar or the divider above the finding, which must stay on its page. */
+function createFindingBlocks(finding: ReportFinding, lead: HtmlBlock[], bounds: Size): HtmlBlock[] {
+  const heading = [...lead, createHead(finding, bounds.width)];
+  const text = createText(finding.paragraphs, bounds.width);
+  const rows = arrangePhotoRows(finding, bounds).map(createPhotoRow);
+  // A row can land on a later page than its title, so it names its finding.
+  const label = createBlock(`<div class="continued small">${finding.number}, continued</div>`, 24);
+  const labelRow = (row: HtmlBlock): HtmlBlock => keepTogether([label, row]);
+  return text.height <= MAX_UNBROKEN_TEXT_HEIGHT
+    ? [keepTogether([...heading, text, ...rows.slice(0, 1)]), ...rows.slice(1).map(labelRow)]
+    : [...keepWithFlowingText(heading, text), ...rows.map(labelRow)];
+}
+
+function createReference(
+  { number, title, visitName }: ReportFinding,
+  reference: string,
+  width: number,
+): HtmlBlock {
+  const visit = visitName === null ? '' : ` <span class="muted">· ${renderText(visitName)}</span>`;
+  return createBlock(
+    `<table class="reference"><tr><td class="fit"><b>${number}</b></td><td>${renderText(title)}${visit}</td>` +
+      `<td class="fit small">${reference}</td></tr></table>`,
+    17 + 19 * estimateLineCount(title + (visitName ?? ''), 13, width - 200),
+  );
+}
+
+/** `bounds` is the largest size of a row of photos. */
+export function* createSectionBlocks(
+  { title, tone, entries }: SectionContent,
+  startsPage: boolean,
+  bounds: Size,
+): Generator<HtmlBlock> {
+  const bar = createBlock(
+    `<div class="section${startsPage ? ' first' : ''}"><div class="bar ${tone}"><table><tr><td><h2>${title}</h2></td>` +
+      `<td class="fit">${formatNumber(entries.length)}</td></tr></table></div></div>`,
+    startsPage ? 44 : 68,
+  );
+  if (entries.length === 0) {
+    yield keepTogether([bar, createBlock(`<div class="none">${REPORT_LABELS.emptySection}</div>`, 33)]);
+  }
+  for (const [index, { finding, reference }] of entries.entries()) {
+    const previousEntry = entries[index - 1];
+    // A reference ends with a rule of its own.
+    const lead = !previousEntry ? [bar] : previousEntry.reference === null ? [DIVIDER] : [];
+    yield* reference === null
+      ? createFindingBlocks(finding, lead, bounds)
+      : [keepTogether([...lead, createReference(finding, reference, bounds.width)])];
+  }
+}
