@@ -4,7 +4,7 @@ export const ROOMS = {
   loft: 'attic, roof space, roof void, loft space, attic space',
   exterior: `outside, external, externally, elevation, facade, frontage, gable, siding, cladding, porch, balcony,
     veranda, stoop, fire escape, exterior stairs, external stairs, exterior stairway, porch roof`,
-  grounds: `garden, yard, backyard, courtyard, lawn, patio, driveway, footpath, pavement, sidewalk, alley,
+  grounds: `garden, yard, backyard, courtyard, lawn, driveway, footpath, pavement, sidewalk, alley,
     boundary, fence, fencing, gate, bin store, vacant lot`,
   parking: 'car park, parking lot, parking bay, parking space, carport',
   entrance: 'entrance hall, entryway, front door, main door, lobby, foyer, vestibule, reception, mudroom',

@@ -23,7 +23,7 @@ export const SNAGGING: ListTemplate = {
       'Bedroom 2': 'bed 2, second bedroom',
       'Bedroom 3': 'bed 3, third bedroom',
       'Bedroom 4': 'bed 4, fourth bedroom',
-      Bathroom: ROOMS.bathroom,
+      Bathroom: [ROOMS.bathroom, 'family bathroom'],
       Loft: ROOMS.loft,
       Roof: ROOMS.roof,
       Exterior: ROOMS.exterior,

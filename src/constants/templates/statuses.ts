@@ -15,7 +15,8 @@ export const OPEN = defineStatus(
   spalling, sagging, leaning, slipped, sticking, binding, uneven, misaligned, exposed, unsecured, unsafe,
   unguarded, expired, inadequate, poor, failed, not working, not fixed, not fitted, not installed,
   not closing, not sealed, not wearing, not level, out of plumb, out of order, needs, requires, required,
-  to be, make good, touch up, replace`,
+  to be, make good, touch up, replace, crooked, noisy, sticks, rubs, squeaks, creaks, won't, doesn't, dirty,
+  patchy, out of date, not tied, not secured, overloaded`,
 );
 
 export const IN_PROGRESS = defineStatus(
