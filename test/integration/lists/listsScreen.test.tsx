@@ -116,3 +116,24 @@ test('a new keyword offers to match the Inbox again', async () => {
   await pressButton('Match again');
   expect(await screen.findByText('1 finding updated')).toBeTruthy();
 });
+
+describe('the picker', () => {
+  beforeEach(async () => {
+    await createListItems(context, 'area', [{ name: 'Roof' }]);
+    const finding = await captureFinding(context, { text: 'Roof light cracked' });
+    await renderApp({ context });
+    navigateTo('FindingDetail', { findingId: finding.id });
+    await pressButton('Area, Roof, automatic');
+  });
+
+  test('adds the search text as an item and selects it', async () => {
+    fillField('Search or add new', 'Lantern');
+    await pressButton('Add “Lantern”');
+    expect(await screen.findByRole('button', { name: 'Area, Lantern' })).toBeTruthy();
+  });
+
+  test('clears the field', async () => {
+    fireEvent.press(await screen.findByRole('radio', { name: 'No area' }));
+    expect(await screen.findByRole('button', { name: 'Area, not set' })).toBeTruthy();
+  });
+});
