@@ -11,7 +11,7 @@ import {
   type ReportTotal,
   type SectionContent,
 } from './reportModel';
-import { getIncludedFindings, type ReportSource, type SourceFinding } from './reportSource';
+import { getIncludedFindings, getOutcome, type ReportSource, type SourceFinding } from './reportSource';
 import { isInSection, SECTION_TITLES, sortSections } from './sections';
 
 const SECTION_TONES: Record<ReportSection, ReportTone> = {
@@ -42,16 +42,10 @@ function buildSections(
 
 /** Counts the whole scope: "0 fixed" would be untrue of a report that leaves out Completed work. */
 function countOutcomes(findings: readonly SourceFinding[], visitId: string): ReportTotal[] {
-  const results = findings.flatMap(
-    (finding) => finding.results.findLast((result) => result.visitId === visitId) ?? [],
-  );
-  return [
-    ...Object.entries(OUTCOME_BADGES).map(([outcome, badge]) => ({
-      ...badge,
-      count: results.filter((result) => result.outcome === outcome).length,
-    })),
-    { label: 'New', tone: 'info', count: findings.length - results.length },
-  ];
+  return Object.entries(OUTCOME_BADGES).map(([outcome, badge]) => ({
+    ...badge,
+    count: findings.filter((finding) => getOutcome(finding, visitId) === outcome).length,
+  }));
 }
 
 function buildDetails(source: ReportSource, locale: DateLocale): Report['details'] {

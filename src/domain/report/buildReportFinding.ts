@@ -1,9 +1,9 @@
 import { getFindingTitle } from '../findingSummary';
 import { formatShortDate, formatTime, type DateLocale } from '../formatDates';
-import type { AnnotatedPhoto, ReinspectionOutcome } from '../records';
+import type { AnnotatedPhoto } from '../records';
 import { toPrintableText } from './printableText';
 import type { ReportBadge, ReportFinding, ReportImage, ReportParagraph, ReportPhoto } from './reportModel';
-import type { ReportSource, SourceFinding } from './reportSource';
+import { getOutcome, type ReportSource, type SourceFinding, type VisitOutcome } from './reportSource';
 
 export interface BuildOptions {
   locale: DateLocale;
@@ -11,10 +11,11 @@ export interface BuildOptions {
   images: ReadonlyMap<string, ReportImage>;
 }
 
-export const OUTCOME_BADGES: Record<ReinspectionOutcome, ReportBadge> = {
+export const OUTCOME_BADGES: Record<VisitOutcome, ReportBadge> = {
   fixed: { label: 'Fixed', tone: 'done' },
   notFixed: { label: 'Not fixed', tone: 'critical' },
   pending: { label: 'Not checked', tone: 'open' },
+  new: { label: 'New', tone: 'info' },
 };
 
 const CRITICAL_BADGE: ReportBadge = { label: 'Critical', tone: 'critical' };
@@ -45,15 +46,22 @@ function buildText(finding: SourceFinding): Pick<ReportFinding, 'title' | 'parag
   return { title, paragraphs };
 }
 
-function buildBadges({
-  status,
-  isDone,
-  isCritical,
-}: SourceFinding): Pick<ReportFinding, 'badges' | 'overviewBadge'> {
+/** The overview gives a re-inspection's outcome, and otherwise the one badge that matters most. */
+function buildBadges(
+  finding: SourceFinding,
+  { visit }: ReportSource,
+): Pick<ReportFinding, 'badges' | 'overviewBadges'> {
+  const { status, isDone, isCritical } = finding;
   const statusBadge: ReportBadge = { label: status?.name ?? 'No status', tone: isDone ? 'done' : 'open' };
+  const badges = isCritical ? [CRITICAL_BADGE, statusBadge] : [statusBadge];
+  const mainBadge = isCritical && !isDone ? CRITICAL_BADGE : statusBadge;
+  if (!visit?.previousVisitId) return { badges, overviewBadges: [mainBadge] };
+
+  const outcome = getOutcome(finding, visit.id);
+  const repeatsOutcome = mainBadge === statusBadge && isDone === (outcome === 'fixed');
   return {
-    badges: isCritical ? [CRITICAL_BADGE, statusBadge] : [statusBadge],
-    overviewBadge: isCritical && !isDone ? CRITICAL_BADGE : statusBadge,
+    badges: outcome === 'new' ? [OUTCOME_BADGES.new, ...badges] : badges,
+    overviewBadges: repeatsOutcome ? [OUTCOME_BADGES[outcome]] : [OUTCOME_BADGES[outcome], mainBadge],
   };
 }
 
@@ -88,8 +96,6 @@ export function buildReportFinding(
   }
 
   const capturedDay = formatDay(finding.capturedAt);
-  const isNew = source.visit?.previousVisitId != null && finding.visitId === source.visit.id;
-  const { badges, overviewBadge } = buildBadges(finding);
   return {
     number,
     title,
@@ -97,8 +103,7 @@ export function buildReportFinding(
     area: finding.area?.name ?? '',
     owner: finding.owner?.name ?? '',
     due,
-    badges: isNew ? [{ label: 'New', tone: 'info' }, ...badges] : badges,
-    overviewBadge,
+    ...buildBadges(finding, source),
     details: [
       visitName,
       finding.area?.name,

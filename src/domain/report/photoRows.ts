@@ -1,19 +1,17 @@
 /** Arranges a finding's photos for both formats. Sizes are CSS pixels (1/96 inch), and nothing is cropped. */
+import type { Size } from '../markup/geometry';
 import type { ReportFinding, ReportPhoto } from './reportModel';
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 export interface PhotoCell extends Size {
   photo: ReportPhoto;
 }
 
 export interface PhotoRow {
-  /** A comparison has two columns, before and after, and either can be empty. */
+  /** "#7 · photos 3 to 5 of 12", for a row that may print on a later page than its title. */
+  label: string;
+  /** A comparison has two equal columns, before and after. */
   isComparison: boolean;
-  cells: (PhotoCell | null)[];
+  cells: PhotoCell[];
   height: number;
 }
 
@@ -36,10 +34,6 @@ function createCell(photo: ReportPhoto, bounds: Size): PhotoCell {
   return { photo, ...fitSize(photo.image ?? MISSING_PHOTO_SIZE, bounds) };
 }
 
-function createRow(cells: (PhotoCell | null)[], isComparison: boolean): PhotoRow {
-  return { isComparison, cells, height: Math.max(...cells.map((cell) => cell?.height ?? 0)) };
-}
-
 /** Returns the height at which `photos` fill `width` exactly. */
 function getJustifiedHeight(photos: readonly ReportPhoto[], width: number): number {
   const sizes = photos.map((photo) => photo.image ?? MISSING_PHOTO_SIZE);
@@ -47,7 +41,7 @@ function getJustifiedHeight(photos: readonly ReportPhoto[], width: number): numb
   return (width - PHOTO_GAP * (photos.length - 1)) / totalAspectRatio;
 }
 
-function arrangeJustifiedRows(photos: readonly ReportPhoto[], bounds: Size): PhotoRow[] {
+function arrangeJustifiedRows(photos: readonly ReportPhoto[], bounds: Size): PhotoCell[][] {
   const groups: ReportPhoto[][] = [];
   for (const photo of photos) {
     const group = groups.at(-1);
@@ -58,21 +52,31 @@ function arrangeJustifiedRows(photos: readonly ReportPhoto[], bounds: Size): Pho
   }
   return groups.map((group) => {
     const height = Math.min(bounds.height, getJustifiedHeight(group, bounds.width));
-    return createRow(
-      group.map((photo) => createCell(photo, { width: bounds.width, height })),
-      false,
-    );
+    return group.map((photo) => createCell(photo, { width: bounds.width, height }));
   });
 }
 
-/** `bounds` is the width of the text column and the greatest height of a row. */
-export function arrangePhotoRows({ photos, afterPhotos }: ReportFinding, bounds: Size): PhotoRow[] {
-  if (afterPhotos.length === 0) return arrangeJustifiedRows(photos, bounds);
+/**
+ * Pairs before and after photos, then fills rows with the rest. `bounds` is the width of the text column and
+ * the greatest height of a row.
+ */
+export function arrangePhotoRows({ number, photos, afterPhotos }: ReportFinding, bounds: Size): PhotoRow[] {
   const columnBounds = { width: (bounds.width - PHOTO_GAP) / 2, height: bounds.height };
-  return Array.from({ length: Math.max(photos.length, afterPhotos.length) }, (_, index) =>
-    createRow(
-      [photos[index], afterPhotos[index]].map((photo) => (photo ? createCell(photo, columnBounds) : null)),
-      true,
-    ),
-  );
+  const pairs = photos.flatMap((before, index) => {
+    const after = afterPhotos[index];
+    return after ? [[createCell(before, columnBounds), createCell(after, columnBounds)]] : [];
+  });
+  const unpairedPhotos = [...photos.slice(pairs.length), ...afterPhotos.slice(pairs.length)];
+  let lastNumber = 0;
+  return [...pairs, ...arrangeJustifiedRows(unpairedPhotos, bounds)].map((cells, index) => {
+    const firstNumber = lastNumber + 1;
+    lastNumber += cells.length;
+    const range = cells.length === 1 ? `photo ${firstNumber}` : `photos ${firstNumber} to ${lastNumber}`;
+    return {
+      label: `${number} · ${range} of ${photos.length + afterPhotos.length}`,
+      isComparison: index < pairs.length,
+      cells,
+      height: Math.max(...cells.map((cell) => cell.height)),
+    };
+  });
 }

@@ -46,8 +46,8 @@ export interface ReportFinding {
   due: string;
   /** The badges beside the title. */
   badges: ReportBadge[];
-  /** The one badge in the overview table. */
-  overviewBadge: ReportBadge;
+  /** The badges in the overview table. */
+  overviewBadges: ReportBadge[];
   details: string[];
   paragraphs: ReportParagraph[];
   photos: ReportPhoto[];

@@ -58,6 +58,13 @@ export function compareFindings(first: SourceFinding, second: SourceFinding): nu
   );
 }
 
+export type VisitOutcome = ReinspectionResult['outcome'] | 'new';
+
+/** Returns what the re-inspection `visitId` found of a finding that belongs to it. */
+export function getOutcome({ results }: SourceFinding, visitId: string): VisitOutcome {
+  return results.findLast((result) => result.visitId === visitId)?.outcome ?? 'new';
+}
+
 /** Returns the findings that the file holds. */
 export function getIncludedFindings({ findings, request }: ReportSource): SourceFinding[] {
   if (request.format === 'csv') return findings;

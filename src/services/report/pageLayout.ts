@@ -1,6 +1,6 @@
 /** The page geometry and colours that PDF and Word share. */
 import { colors, tones } from '../../constants/theme';
-import type { Size } from '../../domain/report/photoRows';
+import type { Size } from '../../domain/markup/geometry';
 import type { ReportTone } from '../../domain/report/reportModel';
 import { PAPER_SIZES, type PageMargins, type PaperSize } from '../../platform/Printer';
 

@@ -84,7 +84,7 @@ function renderRow(cells: readonly string[], widths: readonly number[], classNam
 }
 
 function createOverviewRow(finding: ReportFinding, widths: readonly number[]): HtmlBlock {
-  const { number, area, title, visitName, owner, due, overviewBadge } = finding;
+  const { number, area, title, visitName, owner, due, overviewBadges } = finding;
   const visit = visitName === null ? '' : `<div class="small">${renderText(visitName)}</div>`;
   const cells = [
     `<b>${number}</b>`,
@@ -92,12 +92,15 @@ function createOverviewRow(finding: ReportFinding, widths: readonly number[]): H
     renderText(title) + visit,
     renderText(owner),
     due,
-    renderBadge(overviewBadge),
+    overviewBadges.map(renderBadge).join(''),
   ];
   const lineCounts = [number, area, visitName === null ? title : `${title}\n${visitName}`, owner].map(
     (text, index) => estimateLineCount(text, 12, (widths[index] ?? 0) - CELL_PADDING),
   );
-  return createBlock(renderRow(cells, widths, 'row'), 15 + 19 * Math.max(...lineCounts));
+  return createBlock(
+    renderRow(cells, widths, 'row'),
+    15 + Math.max(19 * Math.max(...lineCounts), 22 * overviewBadges.length - 3),
+  );
 }
 
 function* createOverview(findings: readonly ReportFinding[], width: number): Generator<HtmlBlock> {

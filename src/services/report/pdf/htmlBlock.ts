@@ -1,4 +1,4 @@
-import type { Size } from '../../../domain/report/photoRows';
+import type { Size } from '../../../domain/markup/geometry';
 import { toPrintableText } from '../../../domain/report/printableText';
 import type { ReportBadge, ReportImage, ReportTone } from '../../../domain/report/reportModel';
 

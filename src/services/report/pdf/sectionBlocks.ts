@@ -1,5 +1,6 @@
 import { formatNumber } from '../../../domain/formatQuantities';
-import { arrangePhotoRows, type PhotoCell, type PhotoRow, type Size } from '../../../domain/report/photoRows';
+import type { Size } from '../../../domain/markup/geometry';
+import { arrangePhotoRows, type PhotoCell, type PhotoRow } from '../../../domain/report/photoRows';
 import {
   describeMissingImage,
   REPORT_LABELS,
@@ -23,7 +24,6 @@ import {
 const MAX_UNBROKEN_TEXT_HEIGHT = 220;
 const NUMBER_WIDTH = 48;
 const BADGE_WIDTH = 84;
-const DIVIDER = createBlock('<div class="divider"></div>', 13);
 
 function createHead({ number, title, badges, details }: ReportFinding, width: number): HtmlBlock {
   const titleLineCount = estimateLineCount(title, 15.5, width - NUMBER_WIDTH - BADGE_WIDTH * badges.length);
@@ -51,8 +51,7 @@ function createText(paragraphs: readonly ReportParagraph[], width: number): Html
   );
 }
 
-function renderPhotoCell(cell: PhotoCell | null): string {
-  if (cell === null) return '<td></td>';
+function renderPhotoCell(cell: PhotoCell): string {
   const { photo, width, height } = cell;
   const caption = photo.caption === null ? '' : `<div class="small">${photo.caption}</div>`;
   const content = photo.image
@@ -64,22 +63,36 @@ function renderPhotoCell(cell: PhotoCell | null): string {
 function createPhotoRow({ isComparison, cells, height }: PhotoRow): HtmlBlock {
   return createBlock(
     `<table class="photos${isComparison ? ' comparison' : ''}"><tr>${cells.map(renderPhotoCell).join('')}</tr></table>`,
-    height + (isComparison ? 27 : 7),
-    cells.flatMap((cell) => cell?.photo.image ?? []),
+    height + (cells.some((cell) => cell.photo.caption !== null) ? 27 : 7),
+    cells.flatMap((cell) => cell.photo.image ?? []),
   );
 }
 
-/** `lead` is the section bar or the divider above the finding, which must stay on its page. */
+function createLabelledRow(row: PhotoRow): HtmlBlock {
+  return keepTogether([
+    createBlock(`<div class="row-label small">${row.label}</div>`, 24),
+    createPhotoRow(row),
+  ]);
+}
+
+function appendDivider(block: HtmlBlock): HtmlBlock {
+  const divided = createBlock(`<div class="divided">${block.html}</div>`, block.height + 13, block.images);
+  return block.pageBreak === 'inside' ? { ...block, ...divided } : keepTogether([divided]);
+}
+
+/** `lead` is the section bar above a first finding, which must stay on its page. */
 function createFindingBlocks(finding: ReportFinding, lead: HtmlBlock[], bounds: Size): HtmlBlock[] {
   const heading = [...lead, createHead(finding, bounds.width)];
   const text = createText(finding.paragraphs, bounds.width);
-  const rows = arrangePhotoRows(finding, bounds).map(createPhotoRow);
-  // A row can land on a later page than its title, so it names its finding.
-  const label = createBlock(`<div class="continued small">${finding.number}, continued</div>`, 24);
-  const labelRow = (row: HtmlBlock): HtmlBlock => keepTogether([label, row]);
-  return text.height <= MAX_UNBROKEN_TEXT_HEIGHT
-    ? [keepTogether([...heading, text, ...rows.slice(0, 1)]), ...rows.slice(1).map(labelRow)]
-    : [...keepWithFlowingText(heading, text), ...rows.map(labelRow)];
+  const rows = arrangePhotoRows(finding, bounds);
+  const blocks =
+    text.height <= MAX_UNBROKEN_TEXT_HEIGHT
+      ? [
+          keepTogether([...heading, text, ...rows.slice(0, 1).map(createPhotoRow)]),
+          ...rows.slice(1).map(createLabelledRow),
+        ]
+      : [...keepWithFlowingText(heading, text), ...rows.map(createLabelledRow)];
+  return [...blocks.slice(0, -1), ...blocks.slice(-1).map(appendDivider)];
 }
 
 function createReference(
@@ -110,9 +123,7 @@ export function* createSectionBlocks(
     yield keepTogether([bar, createBlock(`<div class="none">${REPORT_LABELS.emptySection}</div>`, 33)]);
   }
   for (const [index, { finding, reference }] of entries.entries()) {
-    const previousEntry = entries[index - 1];
-    // A reference ends with a rule of its own.
-    const lead = !previousEntry ? [bar] : previousEntry.reference === null ? [DIVIDER] : [];
+    const lead = index === 0 ? [bar] : [];
     yield* reference === null
       ? createFindingBlocks(finding, lead, bounds)
       : [keepTogether([...lead, createReference(finding, reference, bounds.width)])];

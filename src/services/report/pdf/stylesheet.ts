@@ -62,7 +62,8 @@ h1 { padding-top: 34px; color: ${colors.brand}; font-size: 40px; line-height: 48
 .heading { padding: 26px 0 7px; font-size: 16px; line-height: 22px; }
 .row { table-layout: fixed; border-bottom: 1px solid ${colors.border}; font-size: 12px; }
 .row td { padding: 7px 6px; }
-.row .badge { max-width: 100%; }
+.row .badge { display: block; max-width: 100%; }
+.row .badge + .badge { margin-top: 3px; }
 .row.small { font-weight: 700; }
 
 .section { padding-top: 24px; }
@@ -72,7 +73,7 @@ h1 { padding-top: 34px; color: ${colors.brand}; font-size: 40px; line-height: 48
 .bar h2 { font-size: 18px; }
 .none { padding: 14px 0 0 19px; color: ${colors.textSecondary}; }
 .finding { padding-top: 12px; }
-.divider { height: 13px; border-bottom: 1px solid ${colors.border}; }
+.divided { padding-bottom: 12px; border-bottom: 1px solid ${colors.border}; }
 .number { display: block; margin-right: 10px; padding: 0 8px; border-radius: 5px; line-height: 22px;
   font-weight: 700; color: ${colors.onDark}; background: ${colors.brand}; }
 .finding h3 { font-size: 15px; line-height: 22px; white-space: pre-wrap; }
@@ -86,7 +87,7 @@ h1 { padding-top: 34px; color: ${colors.brand}; font-size: 40px; line-height: 48
 .comparison td { box-sizing: content-box; width: ${Math.floor((contentWidth - PHOTO_GAP) / 2)}px; }
 .missing { padding: 16px; overflow: hidden; border: 1px dashed ${colors.controlOutline}; border-radius: 5px;
   color: ${colors.textSecondary}; }
-.continued { padding-top: 7px; }
+.row-label { padding-top: 7px; }
 .reference { border-bottom: 1px solid ${colors.border}; }
 .reference td { padding: 8px 0; }
 .reference b { display: block; min-width: 40px; padding-right: 8px; }

@@ -159,14 +159,17 @@ export function createOverviewTable(
   const headerCells = REPORT_LABELS.overviewColumns.map((label) =>
     createRuns(label, { ...MUTED, bold: true }),
   );
-  const rows = findings.map(({ number, area, title, visitName, owner, due, overviewBadge }) =>
+  const rows = findings.map(({ number, area, title, visitName, owner, due, overviewBadges }) =>
     createOverviewRow([
       createRuns(number, { bold: true }),
       createRuns(area),
       [...createRuns(title), ...createRuns(visitName === null ? '' : `\n${visitName}`, MUTED)],
       createRuns(owner),
       createRuns(due),
-      createBadgeRuns(overviewBadge),
+      overviewBadges.flatMap((badge, index) => [
+        ...createRuns(index === 0 ? '' : '\n'),
+        ...createBadgeRuns(badge),
+      ]),
     ]),
   );
   return createTable(

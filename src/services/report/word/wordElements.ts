@@ -14,7 +14,7 @@ import {
   TableBorders,
 } from 'docx';
 
-import type { Size } from '../../../domain/report/photoRows';
+import type { Size } from '../../../domain/markup/geometry';
 import { toPrintableText } from '../../../domain/report/printableText';
 import type { ReportBadge, ReportImage } from '../../../domain/report/reportModel';
 import { getToneColors } from '../pageLayout';

@@ -11,13 +11,8 @@ import {
 
 import { colors } from '../../../constants/theme';
 import { formatNumber } from '../../../domain/formatQuantities';
-import {
-  arrangePhotoRows,
-  PHOTO_GAP,
-  type PhotoCell,
-  type PhotoRow,
-  type Size,
-} from '../../../domain/report/photoRows';
+import type { Size } from '../../../domain/markup/geometry';
+import { arrangePhotoRows, PHOTO_GAP, type PhotoCell, type PhotoRow } from '../../../domain/report/photoRows';
 import {
   describeMissingImage,
   REPORT_LABELS,
@@ -81,8 +76,7 @@ function createTextParagraph({ label, tone, text }: ReportParagraph, keepNext: b
   return new Paragraph({ style: 'BodyText', keepNext, children: [...labelRuns, ...createRuns(text)] });
 }
 
-function createPhotoCell(cell: PhotoCell | null): TableCell {
-  if (cell === null) return new TableCell({ children: [new Paragraph({})] });
+function createPhotoCell(cell: PhotoCell): TableCell {
   const { caption, description, image } = cell.photo;
   const children: ParagraphChild[] = image
     ? [createImageRun(image, cell, description)]
@@ -98,7 +92,7 @@ function createPhotoCell(cell: PhotoCell | null): TableCell {
 function createPhotoRow({ cells, isComparison }: PhotoRow, width: number): WordBlock {
   const widths = cells.map((cell, index) => {
     const gap = index < cells.length - 1 ? PHOTO_GAP : 0;
-    return gap + (isComparison || cell === null ? (width - PHOTO_GAP) / 2 : cell.width);
+    return gap + (isComparison ? (width - PHOTO_GAP) / 2 : cell.width);
   });
   return createTable([new TableRow({ cantSplit: true, children: cells.map(createPhotoCell) })], widths);
 }
@@ -125,9 +119,7 @@ function createFinding(finding: ReportFinding, isFirst: boolean, bounds: Size): 
     }),
     ...paragraphs.map((paragraph) => createTextParagraph(paragraph, keepsTextWithPhotos)),
     ...rows.flatMap((row, index) => [
-      ...(index === 0
-        ? []
-        : [new Paragraph({ style: 'Caption', keepNext: true, text: `${number}, continued` })]),
+      ...(index === 0 ? [] : [new Paragraph({ style: 'Caption', keepNext: true, text: row.label })]),
       createPhotoRow(row, bounds.width),
     ]),
   ];
