@@ -67,7 +67,8 @@ export function useVoiceRecorder(
 
   function startRecording(): void {
     if (sessionRef.current !== null) return;
-    if (microphone.status !== 'granted') {
+    // A press before the status has loaded records: the recorder itself refuses without the permission.
+    if (microphone.status === 'askable' || microphone.status === 'denied') {
       requestMicrophone();
       return;
     }
