@@ -1,13 +1,16 @@
-import { getDownloadingPaths } from '../db/queries/syncMedia';
-import { useDatabaseQuery } from './useDatabaseQuery';
+import { useQuery } from '@tanstack/react-query';
 
-/** True while sync expects the media file from another phone. It reads nothing unless `isMissing`. */
-export function useIsDownloading(filePath: string, isMissing: boolean): boolean {
-  const { data } = useDatabaseQuery({
+import { getDownloadingFiles } from '../services/sync/getDownloadingFiles';
+import { useServiceContext } from './useServiceContext';
+
+/** True while the media file is on its way from another phone. It reads nothing unless `mayBeMissing`. */
+export function useIsDownloading(filePath: string, mayBeMissing = true): boolean {
+  const context = useServiceContext();
+  const { data } = useQuery({
     queryKey: ['isDownloading', filePath],
-    tables: ['sync_media_queue', 'settings'],
-    query: async (connection) => (await getDownloadingPaths(connection, [filePath])).length > 0,
-    enabled: isMissing,
+    queryFn: async () => (await getDownloadingFiles(context, [filePath])).size > 0,
+    meta: { tables: ['sync_media_queue', 'settings'] },
+    enabled: mayBeMissing,
   });
-  return isMissing && data === true;
+  return mayBeMissing && data === true;
 }

@@ -1,3 +1,4 @@
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -7,9 +8,11 @@ import { sizes, spacing } from '../../constants/theme';
 import { formatDuration } from '../../domain/formatQuantities';
 import type { VoiceNote } from '../../domain/records';
 import { resampleLevels } from '../../domain/waveform';
+import { useIsDownloading } from '../../hooks/useIsDownloading';
 import { useVoicePlayback } from '../../hooks/useVoicePlayback';
 import { AppPressable } from '../ui/AppPressable';
 import { AppText } from '../ui/AppText';
+import { Banner } from '../ui/Banner';
 import { IconButton } from '../ui/IconButton';
 import { Waveform } from './Waveform';
 
@@ -24,7 +27,10 @@ export function VoicePlayer({ voiceNote }: { voiceNote: VoiceNote }): ReactEleme
   const levels = useMemo(() => resampleLevels(voiceNote.levels, barCount), [voiceNote.levels, barCount]);
   const { durationSec } = voiceNote;
   const isAtStart = !isPlaying && positionSec === 0;
+  const isDownloading = useIsDownloading(voiceNote.filePath);
 
+  if (isDownloading)
+    return <Banner icon={CloudDownload} message="Downloading voice note…" style={styles.banner} />;
   return (
     <View style={styles.player}>
       <IconButton
@@ -64,6 +70,7 @@ export function VoicePlayer({ voiceNote }: { voiceNote: VoiceNote }): ReactEleme
 }
 
 const styles = StyleSheet.create({
+  banner: { flex: 1 },
   player: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm + spacing.xs },
   track: { flex: 1, flexDirection: 'row', alignItems: 'center', height: sizes.touchTarget },
   time: { minWidth: 30, fontVariant: ['tabular-nums'] },

@@ -99,7 +99,7 @@ export async function dequeueMedia(connection: Connection, path: string): Promis
   await connection.delete(syncMediaQueue).where(eq(syncMediaQueue.path, path));
 }
 
-/** Returns those of `paths` that sync expects from another phone. Ask only about files that are missing. */
+/** Returns those of `paths` that another phone supplies and that sync has yet to check. */
 export async function getDownloadingPaths(
   connection: Connection,
   paths: readonly string[],

@@ -67,3 +67,7 @@ export function getAttentionMessage(status: SyncStatus): string | null {
   }
   return SYNC_PROBLEM_MESSAGES[type];
 }
+
+export function getDownloadingWarning(photoCount: number): string {
+  return `${formatCount(photoCount, 'photo is', 'photos are')} still downloading. Generate the report again once sync has finished.`;
+}

@@ -13,6 +13,7 @@ import { forEachYielding } from '../background/forEachYielding';
 import { listMediaFiles } from '../media/listMediaFiles';
 import { runWithMediaLock } from '../media/mediaLock';
 import type { ServiceContext } from '../ServiceContext';
+import { getDownloadingFiles } from '../sync/getDownloadingFiles';
 import { assertFreeSpace } from './assertFreeSpace';
 import { getFileDigest } from './fileDigest';
 import { createStepOptions, type TaskOptions } from './progress';
@@ -101,7 +102,12 @@ async function writeBackup(context: ServiceContext, options: TaskOptions): Promi
   await assertArchiveComplete(context, archive.path, manifest);
   await fileStore.deletePath(DATA_DIRECTORY);
   const owners = await database.read((connection) => getMediaOwners(connection, missingFiles));
-  return { ...archive, createdAt, missingFiles: describeMissingFiles(missingFiles, owners) };
+  const downloadingPaths = await getDownloadingFiles(context, missingFiles);
+  const describedFiles = describeMissingFiles(missingFiles, owners).map(({ path, label }) => ({
+    path,
+    label: downloadingPaths.has(path) ? `${label} (still downloading)` : label,
+  }));
+  return { ...archive, createdAt, missingFiles: describedFiles };
 }
 
 /** Writes the archive to a temporary file. It counts as a backup only once it has left the app. */

@@ -4,12 +4,14 @@ import { AppError } from '../../domain/errors';
 import { getReportTitle } from '../../domain/report/buildReport';
 import { describeSelection, getReportFileName } from '../../domain/report/describeReport';
 import { getRequiredFeatures, type ReportRequest } from '../../domain/report/reportRequest';
-import { getIncludedFindings, type ReportSource } from '../../domain/report/reportSource';
+import { getIncludedFindings, getIncludedPhotos, type ReportSource } from '../../domain/report/reportSource';
 import type { SavedReport } from '../../domain/report/savedReport';
 import { splitByOwner } from '../../domain/report/splitByOwner';
 import { assertWithinLimits, validateRequest } from '../../domain/report/validateReport';
+import { getDownloadingWarning } from '../../domain/sync/syncStatusText';
 import { assertFeatureAllowed, getPlan } from '../billing/enforcePlan';
 import type { ServiceContext } from '../ServiceContext';
+import { getDownloadingFiles } from '../sync/getDownloadingFiles';
 import { loadReportSource } from './loadReportSource';
 import { createReportTask, type ReportTask } from './ReportTask';
 import { writeReportFile } from './writeReportFile';
@@ -96,6 +98,11 @@ export async function generateReport(
       workDirectory,
       task.createSubtask(LOADING_PROGRESS_SHARE, 1),
     );
+    if (result.warnings.length > 0) {
+      const photoPaths = getIncludedPhotos(source).map((photo) => photo.filePath);
+      const { size } = await getDownloadingFiles(context, photoPaths);
+      if (size > 0) result.warnings.unshift(getDownloadingWarning(size));
+    }
     await saveFiles(context, result.reports, workDirectory);
     return result;
   } catch (error) {
