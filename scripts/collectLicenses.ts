@@ -14,13 +14,24 @@ interface PackageManifest {
 
 /** The dependencies of these packages are mostly build tools. Only the listed ones reach the app. */
 const SHIPPED_DEPENDENCIES: Record<string, string[]> = {
-  expo: ['@ungap/structured-clone', 'expo-keep-awake', 'expo-modules-core', 'whatwg-url-minimum'],
+  expo: [
+    '@expo/devtools',
+    '@ungap/structured-clone',
+    'expo-keep-awake',
+    'expo-modules-core',
+    'whatwg-url-minimum',
+  ],
   'react-native': [
     '@babel/runtime',
+    '@react-native/assets-registry',
+    '@react-native/js-polyfills',
+    '@react-native/normalize-colors',
     '@react-native/virtualized-lists',
     'abort-controller',
     'base64-js',
+    'flow-enums-runtime',
     'memoize-one',
+    'metro-runtime',
     'nullthrows',
     'promise',
     'regenerator-runtime',
@@ -28,11 +39,12 @@ const SHIPPED_DEPENDENCIES: Record<string, string[]> = {
     'stacktrace-parser',
     'whatwg-fetch',
   ],
+  '@expo/devtools': [],
   '@shopify/react-native-skia': ['react-reconciler'],
   'react-native-worklets': [],
 };
 
-const BUILD_TOOL_PATTERN = /^(@types\/|@expo\/|expo-dev-client$)/;
+const BUILD_TOOL_PATTERN = /^(@types\/|@expo\/(?!devtools$)|expo-dev-client$)/;
 const LICENSE_FILE_PATTERN = /^(licen[cs]e|copying|notice)/i;
 
 function readManifest(directory: string): PackageManifest {

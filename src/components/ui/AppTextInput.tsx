@@ -20,7 +20,6 @@ export function AppTextInput({
   // the native input would revert to the previous text and move the caret.
   const [typedText, setTypedText] = useState<string | null>(null);
   useLayoutEffect(() => {
-    // eslint-disable-next-line react-hooks/set-state-in-effect -- `typedText` must last exactly one commit.
     setTypedText(null);
   }, [typedText]);
 

@@ -72,6 +72,13 @@ export const SCREENSHOTS: ScreenshotEntry[] = [
       }),
   },
   { name: 'lock', scenario: 'locked' },
+  {
+    name: 'error-boundary',
+    scenario: 'empty',
+    expectsLoggedError: true,
+    // The screen fails to render without its parameters.
+    runSteps: (page) => navigateTo(page, 'FindingDetail'),
+  },
   { name: 'about', scenario: 'empty', runSteps: (page) => navigateTo(page, 'About') },
   { name: 'privacy', scenario: 'empty', runSteps: (page) => navigateTo(page, 'Privacy') },
   { name: 'licenses', scenario: 'empty', runSteps: (page) => navigateTo(page, 'Licenses') },
