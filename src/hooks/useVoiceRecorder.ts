@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
@@ -12,6 +13,7 @@ import {
 import { useInterruption } from './useInterruption';
 import { usePermission } from './usePermission';
 import { useServiceContext } from './useServiceContext';
+import { useServiceMutation } from './useServiceMutation';
 import { useToast } from './useToast';
 
 const INITIAL_PROGRESS: RecordingProgress = { durationSec: 0, levels: [] };
@@ -45,6 +47,17 @@ export function useVoiceRecorder(
   const [isRecording, setIsRecording] = useState(false);
   const [progressStore] = useState(() => createStore(() => INITIAL_PROGRESS));
 
+  const queryClient = useQueryClient();
+  const permissionRequest = useServiceMutation(
+    async ({ permissions }) => {
+      // Someone who skipped both prompts in Onboarding would otherwise record notes that are never transcribed.
+      const isGranted = (await permissions.requestPermission('microphone')) === 'granted';
+      if (isGranted) await permissions.requestPermission('speech');
+      await queryClient.invalidateQueries({ queryKey: ['permission'] });
+    },
+    { errorMessage: 'Couldn’t ask for permission. Try again.' },
+  );
+
   function stopRecording(): void {
     const session = sessionRef.current;
     if (session === null) return;
@@ -55,7 +68,7 @@ export function useVoiceRecorder(
 
   function requestMicrophone(): void {
     if (microphone.status !== 'denied') {
-      microphone.requestPermission();
+      permissionRequest.mutate();
       return;
     }
     showToast({

@@ -8,10 +8,10 @@ import type { CameraProps } from '../../platform/Camera';
 
 /** Darkens the top and bottom, so that the status bar and the controls stay readable above a bright scene. */
 const SCRIM_STOPS = [
-  { offset: 0, opacity: 0.6 },
+  { offset: 0, opacity: 0.8 },
   { offset: 0.18, opacity: 0 },
-  { offset: 0.58, opacity: 0 },
-  { offset: 0.86, opacity: 0.75 },
+  { offset: 0.52, opacity: 0 },
+  { offset: 0.8, opacity: 0.75 },
   { offset: 1, opacity: 0.9 },
 ];
 

@@ -46,11 +46,11 @@ export function CaptureControls({
 
   return (
     <>
-      <View style={styles.row}>
+      {!isTyping && <ZoomButton camera={camera} style={styles.zoom} />}
+      <View style={[styles.row, styles.alignEnd]}>
         <View style={styles.fill}>
           <DraftMediaStrip draft={draft} />
         </View>
-        {!isTyping && <ZoomButton camera={camera} />}
         <ImportButton
           photoCount={media.photoCount}
           onImport={(images) => images.forEach((image) => media.addPhoto(() => Promise.resolve(image)))}
@@ -62,7 +62,7 @@ export function CaptureControls({
         </View>
         <CriticalToggle priority={draft.priority} />
       </View>
-      <View style={[styles.row, styles.noteRow]}>
+      <View style={[styles.row, styles.alignEnd]}>
         <View style={styles.fill}>
           {recorder.isRecording ? <RecordingMeter recorder={recorder} /> : <NoteField />}
         </View>
@@ -88,7 +88,8 @@ export function CaptureControls({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   fill: { flex: 1 },
-  noteRow: { alignItems: 'flex-end' },
+  zoom: { alignSelf: 'flex-end' },
+  alignEnd: { alignItems: 'flex-end' },
   actionRow: { gap: spacing.md, paddingTop: spacing.sm },
-  save: { minHeight: 56, gap: spacing.xs, paddingHorizontal: spacing.sm },
+  save: { alignSelf: 'center', width: '100%', maxWidth: 160, minHeight: 56, gap: spacing.xs, paddingHorizontal: spacing.sm },
 });

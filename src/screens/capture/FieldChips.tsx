@@ -10,11 +10,14 @@ import { Chip } from '../../components/ui/Chip';
 import { LIST_KIND_LABELS } from '../../constants/listKindLabels';
 import { spacing } from '../../constants/theme';
 import { matchListItems } from '../../domain/matchListItems';
-import { getListField, LIST_KINDS, type ListFieldValues, type ListKind } from '../../domain/records';
+import { getListField, type ListFieldValues, type ListKind } from '../../domain/records';
 import { useDraftText } from '../../hooks/useDraft';
 import { useListItems } from '../../hooks/useListItems';
 import { useServiceMutation } from '../../hooks/useServiceMutation';
 import { setPinnedField } from '../../services/capture/captureTarget';
+
+/** A narrow screen shows only the first chips, so the most telling come first. */
+const DISPLAY_ORDER: readonly ListKind[] = ['area', 'category', 'owner', 'status'];
 
 interface FieldChipsProps {
   selectedVisitId: string | undefined;
@@ -30,7 +33,7 @@ export function FieldChips({ selectedVisitId, pinnedValues }: FieldChipsProps): 
 
   const getName = (id: string | null | undefined): string | undefined =>
     listItems.find((item) => item.id === id)?.name;
-  const fields = LIST_KINDS.map((kind) => ({
+  const fields = DISPLAY_ORDER.map((kind) => ({
     kind,
     ...LIST_KIND_LABELS[kind],
     pinnedName: getName(pinnedValues[getListField(kind)]),

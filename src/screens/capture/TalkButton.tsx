@@ -38,6 +38,8 @@ export function TalkButton({ media: { recorder, hasVoiceNote } }: { media: Draft
         label={isRecording ? 'Stop recording' : 'Record voice note'}
         onPressIn={startRecording}
         onPressOut={recorder.stopRecording}
+        // Ends a quick tap at once: `Pressable` delays its `onPressOut`.
+        onPress={recorder.stopRecording}
         pressRetentionOffset={PRESS_RETENTION_OFFSET}
         cancelable={false}
         accessibilityActions={TOGGLE_ACTIONS}

@@ -100,6 +100,17 @@ describe('on Capture', () => {
     await waitFor(() => expect(context.audioPlayer.getPlayingUri()).toBeNull());
   });
 
+  test('a first press asks for the microphone, then for speech recognition', async () => {
+    context.permissions.setStatus('microphone', 'askable');
+    context.permissions.setStatus('speech', 'askable');
+    await openCapture();
+    await screen.findByRole('button', { name: 'Take photo', disabled: false });
+
+    fireEvent(screen.getByLabelText('Record voice note'), 'pressIn');
+
+    await waitFor(() => expect(context.permissions.promptedNames).toEqual(['microphone', 'speech']));
+  });
+
   test('a denied microphone explains itself, and links to the system settings', async () => {
     context.permissions.setStatus('microphone', 'denied');
     await openCapture();

@@ -68,6 +68,7 @@ export const SCREENSHOTS: ScreenshotEntry[] = [
     await openCapture(page);
     await recordVoiceNote(page, 8);
     await clickButton(page, 'Record voice note');
+    await page.getByRole('dialog').waitFor();
   }),
   createEntry('camera-denied', async (page) => {
     await page.evaluate(() => window.snagwren.permissions.setStatus('camera', 'denied'));
@@ -77,6 +78,7 @@ export const SCREENSHOTS: ScreenshotEntry[] = [
     await page.evaluate(() => window.snagwren.permissions.setStatus('microphone', 'denied'));
     await openCapture(page);
     await clickButton(page, 'Record voice note');
+    await page.getByRole('button', { name: 'Open settings' }).waitFor();
   }),
   {
     ...createEntry('storage-full', async (page) => {
