@@ -36,6 +36,10 @@ body {
 #root textarea {
   outline: none;
 }
+/* A phone's multiline input grows with its text. */
+#root textarea {
+  field-sizing: content;
+}
 .message {
   margin: auto;
   padding: 24px;

@@ -14,7 +14,9 @@ export function CameraPlaceholder({ icon, message }: { icon: LucideIcon; message
   const { height } = useWindowDimensions();
   return (
     <View style={styles.placeholder}>
-      {height >= MIN_ICON_WINDOW_HEIGHT && <IconCircle icon={icon} size={56} color="accentOnDark" background="darkSurface" />}
+      {height >= MIN_ICON_WINDOW_HEIGHT && (
+        <IconCircle icon={icon} size={56} color="accentOnDark" background="darkSurface" />
+      )}
       <AppText color="onDarkSecondary" align="center">
         {message}
       </AppText>

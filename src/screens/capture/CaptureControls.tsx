@@ -91,5 +91,12 @@ const styles = StyleSheet.create({
   zoom: { alignSelf: 'flex-end' },
   alignEnd: { alignItems: 'flex-end' },
   actionRow: { gap: spacing.md, paddingTop: spacing.sm },
-  save: { alignSelf: 'center', width: '100%', maxWidth: 160, minHeight: 56, gap: spacing.xs, paddingHorizontal: spacing.sm },
+  save: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 160,
+    minHeight: 56,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+  },
 });
