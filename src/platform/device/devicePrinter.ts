@@ -3,6 +3,7 @@ import { printToFileAsync, type FilePrintOptions } from 'expo-print';
 import { Platform } from 'react-native';
 
 import { appendPageRule, PAPER_SIZES, type Printer, type PrintRequest } from '../Printer';
+import { rejectAfterTimeout } from './rejectAfterTimeout';
 
 export const PRINT_TIMEOUT_MS = 120_000;
 
@@ -16,18 +17,8 @@ function createPrintOptions(request: PrintRequest): FilePrintOptions {
 
 /** A web view whose renderer process was killed never answers. */
 async function printWithTimeout(request: PrintRequest): Promise<string> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const timeout = new Promise<never>((_resolve, reject) => {
-    timer = setTimeout(() => {
-      reject(new Error(`printToFileAsync timed out after ${PRINT_TIMEOUT_MS} ms`));
-    }, PRINT_TIMEOUT_MS);
-  });
-  try {
-    const { uri } = await Promise.race([printToFileAsync(createPrintOptions(request)), timeout]);
-    return uri;
-  } finally {
-    clearTimeout(timer);
-  }
+  const result = printToFileAsync(createPrintOptions(request));
+  return (await rejectAfterTimeout(result, PRINT_TIMEOUT_MS, 'printToFileAsync')).uri;
 }
 
 export function createDevicePrinter(): Printer {
