@@ -1,7 +1,7 @@
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../constants/theme';
@@ -23,6 +23,7 @@ const SEEK_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 export function VoicePlayer({ voiceNote }: { voiceNote: VoiceNote }): ReactElement {
   const { isPlaying, positionSec, togglePlayback, seekPlayback } = useVoicePlayback(voiceNote);
   const [width, setWidth] = useState(0);
+  const pressFractionRef = useRef(0);
   const barCount = Math.floor(width / BAR_PITCH);
   const levels = useMemo(() => resampleLevels(voiceNote.levels, barCount), [voiceNote.levels, barCount]);
   const { durationSec } = voiceNote;
@@ -53,7 +54,11 @@ export function VoicePlayer({ voiceNote }: { voiceNote: VoiceNote }): ReactEleme
           )
         }
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        onPress={({ nativeEvent }) => seekPlayback((nativeEvent.locationX / width) * durationSec || 0)}
+        onPressIn={({ nativeEvent }) => {
+          pressFractionRef.current = nativeEvent.locationX / width || 0;
+        }}
+        // A touch that turns into a scroll never reaches `onPress`.
+        onPress={() => seekPlayback(pressFractionRef.current * durationSec)}
         style={styles.track}
       >
         <Waveform
