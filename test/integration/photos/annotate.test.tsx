@@ -1,0 +1,168 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { markupColors } from '../../../src/constants/theme';
+import { getDraft } from '../../../src/db/queries/drafts';
+import type { FindingPhoto } from '../../../src/db/queries/photos';
+import type { Shape } from '../../../src/domain/records';
+import { recordHandles, recordShapes } from '../../../src/screens/annotate/recordPictures';
+import { notifyMediaArrival } from '../../../src/services/photos/mediaArrivals';
+import { fillDraft } from '../../support/captureFinding';
+import { capturePhotos, readFindingPhotos } from '../../support/capturePhotos';
+import type { TestContext } from '../../support/createTestContext';
+import { findUnsafeCaptures } from '../../support/findUnsafeCaptures';
+import { getCurrentRouteName, navigateTo, renderApp } from '../../support/renderApp';
+import { RED_ARROW } from '../../support/sidewaysPhoto';
+import { fireGesture, layOutFrame, pressControl } from './photoScreenActions';
+
+let context: TestContext;
+let photo: FindingPhoto;
+
+beforeEach(async () => {
+  context = await renderApp();
+});
+
+const findCanvas = (name: string | RegExp = /^Photo with/): Promise<unknown> =>
+  screen.findByRole('img', { name });
+
+async function openEditor(shapes: Shape[] = []): Promise<void> {
+  photo = await capturePhotos(context, { width: 200, height: 200, shapes });
+  navigateTo('Annotate', { source: 'finding', photoId: photo.id });
+  await layOutFrame();
+  await findCanvas();
+}
+
+function dragFinger(...points: [x: number, y: number, numberOfPointers?: number][]): Promise<void> {
+  return fireGesture(
+    'markup-drag',
+    points.map(([x, y, numberOfPointers = 1]) => ({ x, y, numberOfPointers })),
+  );
+}
+
+async function saveShapes(): Promise<Shape[] | undefined> {
+  await pressControl('Save');
+  await waitFor(() => expect(getCurrentRouteName()).not.toBe('Annotate'));
+  return (await readFindingPhotos(context, photo.findingId))[0]?.shapes;
+}
+
+test('draws a circle in the chosen colour', async () => {
+  await openEditor();
+  await pressControl('Circle', 'radio');
+  await pressControl('Blue', 'radio');
+  await dragFinger([100, 100], [150, 150], [300, 200]);
+  expect(await saveShapes()).toMatchObject([
+    { type: 'circle', color: markupColors.blue, points: [0.25, 0.25, 0.75, 0.5] },
+  ]);
+});
+
+test('stores a freehand path without its redundant points', async () => {
+  await openEditor();
+  await pressControl('Draw', 'radio');
+  await dragFinger([100, 100], [150, 100], [200, 100], [200, 150], [200, 200]);
+  expect(await saveShapes()).toMatchObject([{ type: 'path', points: [0.25, 0.25, 0.5, 0.25, 0.5, 0.5] }]);
+});
+
+test('a second finger cancels the stroke', async () => {
+  await openEditor();
+  await dragFinger([100, 100], [150, 150], [200, 200, 2], [300, 300]);
+  expect(await saveShapes()).toEqual([]);
+});
+
+test('draws in photo coordinates while zoomed in', async () => {
+  await openEditor();
+  await fireGesture(
+    'photo-pinch',
+    [1, 1, 2].map((scale) => ({ scale, focalX: 0, focalY: 0 })),
+  );
+  await dragFinger([200, 200], [300, 300], [400, 200]);
+  expect(await saveShapes()).toMatchObject([{ points: [0.25, 0.25, 0.5, 0.25] }]);
+});
+
+test('a tap selects a saved shape, which can then be deleted, and Undo brings it back', async () => {
+  await openEditor([RED_ARROW]);
+  await fireGesture('markup-tap', [{ x: 200, y: 250 }]);
+  await pressControl('Delete arrow');
+  await findCanvas('Photo with no markup');
+  await pressControl('Undo');
+  expect(await findCanvas('Photo with Red arrow')).toBeTruthy();
+});
+
+test('adds a label and changes its text', async () => {
+  await openEditor();
+  await pressControl('Label', 'radio');
+  for (const text of ['Leak', ' تسرب 漏水 ']) {
+    await fireGesture('markup-tap', [{ x: 200, y: 100 }]);
+    fireEvent.changeText(await screen.findByLabelText('Label text'), text);
+    await pressControl('Done');
+  }
+  expect(await saveShapes()).toMatchObject([{ type: 'label', text: 'تسرب 漏水', points: [0.5, 0.25] }]);
+});
+
+test('a shape can be selected and moved with buttons alone', async () => {
+  await openEditor([RED_ARROW]);
+  await pressControl('Select', 'radio');
+  await pressControl('Shapes');
+  await pressControl('Red arrow', 'radio');
+  await pressControl('Adjust arrow');
+  await pressControl('Move right');
+  await pressControl('Close');
+  expect(await saveShapes()).toMatchObject([{ points: [0.23, 0.5, 0.83, 0.7] }]);
+});
+
+test('hidden markup is neither drawn over nor lost', async () => {
+  await openEditor([RED_ARROW]);
+  await pressControl('Hide markup');
+  await dragFinger([10, 10], [50, 50], [100, 100]);
+  expect(await saveShapes()).toEqual([RED_ARROW]);
+});
+
+test('leaving with changes asks first, and discarding saves nothing', async () => {
+  await openEditor();
+  await pressControl('Add arrow');
+  await pressControl('Cancel');
+  await pressControl('Discard changes');
+  await waitFor(() => expect(getCurrentRouteName()).not.toBe('Annotate'));
+  expect(await readFindingPhotos(context, photo.findingId)).toMatchObject([{ shapes: [] }]);
+});
+
+test('a failed save keeps the markup for another try', async () => {
+  await openEditor();
+  await pressControl('Add arrow');
+  context.disk.setDatabaseWritesFailing(true);
+  await pressControl('Save');
+  await screen.findByText('Couldn’t save. Try again.');
+  context.disk.setDatabaseWritesFailing(false);
+  expect(await saveShapes()).toHaveLength(1);
+  expect(context.takeLoggedErrors()).not.toEqual([]);
+});
+
+test('saves the markup of a draft photo to the draft', async () => {
+  await fillDraft(context, { photos: 1 });
+  const readDraftPhoto = async () => (await context.database.read(getDraft)).photos[0];
+  navigateTo('Annotate', { source: 'draft', photoId: (await readDraftPhoto())?.id ?? '' });
+  await pressControl('Add arrow');
+  await pressControl('Save');
+  await waitFor(async () => expect((await readDraftPhoto())?.shapes).toMatchObject([{ type: 'arrow' }]));
+});
+
+test('a missing photo shows a message until its file arrives', async () => {
+  photo = await capturePhotos(context, {});
+  await context.fileStore.moveFile(photo.filePath, 'temporary/download');
+  navigateTo('Annotate', { source: 'finding', photoId: photo.id });
+  await layOutFrame();
+  await waitFor(() => expect(screen.queryByRole('radio', { name: 'Arrow' })).toBeNull());
+  await findCanvas('This photo isn’t on this phone.');
+  await context.fileStore.moveFile('temporary/download', photo.filePath);
+  notifyMediaArrival(context, photo.filePath);
+  expect(await findCanvas()).toBeTruthy();
+});
+
+test('gestures and drawing capture only what the UI runtime can use', async () => {
+  await openEditor();
+  const handlers = ['markup-drag', 'markup-tap', 'photo-pinch'].map(
+    (testId) => getByGestureTestId(testId).handlers,
+  );
+  const unsafeCaptures = findUnsafeCaptures([handlers, recordShapes, recordHandles], ['drawing']);
+  // These two only ever reach `scheduleOnRN`.
+  expect(unsafeCaptures).toEqual(['onPutShape', 'onTap']);
+});
