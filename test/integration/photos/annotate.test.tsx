@@ -150,7 +150,7 @@ test('a missing photo shows a message until its file arrives', async () => {
   await context.fileStore.moveFile(photo.filePath, 'temporary/download');
   navigateTo('Annotate', { source: 'finding', photoId: photo.id });
   await layOutFrame();
-  await waitFor(() => expect(screen.queryByRole('radio', { name: 'Arrow' })).toBeNull());
+  await waitFor(() => expect(screen.queryAllByRole('radio').length).toBe(0));
   await findCanvas('This photo isn’t on this phone.');
   await context.fileStore.moveFile('temporary/download', photo.filePath);
   notifyMediaArrival(context, photo.filePath);
