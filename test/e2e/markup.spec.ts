@@ -47,7 +47,7 @@ test('acceptance 3: an arrow leaves the original unchanged, stays editable and i
   await saveMarkup(page);
 
   await reloadPreview(page);
-  await page.getByRole('tab', { name: /^Inbox/ }).click();
+  await page.getByRole('button', { name: /active visit/ }).click();
   await page.getByRole('button', { name: /^#1/ }).click();
   await page.getByRole('button', { name: 'Mark up' }).click();
   await page.getByRole('radio', { name: 'Select' }).click();

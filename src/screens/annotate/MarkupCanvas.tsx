@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useDerivedValue } from 'react-native-reanimated';
 
-import { createZoomGesture } from '../../components/photos/createZoomGesture';
+import { useZoomGesture } from '../../components/photos/useZoomGesture';
 import { createShapeAt } from '../../domain/markup/createShapes';
 import type { Point, Size } from '../../domain/markup/geometry';
 import { findShapeIndex } from '../../domain/markup/hitTest';
@@ -72,6 +72,8 @@ export function MarkupCanvas({
     onTap: handleTap,
   });
 
+  const zoomGesture = useZoomGesture(layout, viewport);
+
   const transform = useDerivedValue(() => {
     const { x, y, zoom } = viewport.get();
     const scale = getSheetScale(layout, zoom);
@@ -102,7 +104,7 @@ export function MarkupCanvas({
   const sheetRect = { x: 0, y: 0, ...sheet };
   const description = state.shapes.map(describeShape).join(', ') || 'no markup';
   return (
-    <GestureDetector gesture={Gesture.Simultaneous(editGesture, createZoomGesture(layout, viewport))}>
+    <GestureDetector gesture={Gesture.Simultaneous(editGesture, zoomGesture)}>
       <View accessible role="img" aria-label={`Photo with ${description}`} style={StyleSheet.absoluteFill}>
         <Canvas colorSpace="srgb" style={frame}>
           <Group transform={transform}>

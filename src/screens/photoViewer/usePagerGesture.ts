@@ -3,7 +3,7 @@ import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { createZoomGesture } from '../../components/photos/createZoomGesture';
+import { useZoomGesture } from '../../components/photos/useZoomGesture';
 import { clampNumber, type Point } from '../../domain/markup/geometry';
 import {
   FITTED_VIEWPORT,
@@ -49,6 +49,7 @@ export function usePagerGesture({
   pageCount,
   onSelectIndex,
 }: PagerGestureOptions): ComposedGesture {
+  const zoomGesture = useZoomGesture(layout, viewport);
   const isPinching = useSharedValue(false);
   const pageStride = layout.frame.width * PAGE_DIRECTION;
 
@@ -92,5 +93,5 @@ export function usePagerGesture({
       if (isCompleted) toggleZoom(layout, viewport, { x, y });
     });
 
-  return Gesture.Simultaneous(Gesture.Race(pan, doubleTap), createZoomGesture(layout, viewport));
+  return Gesture.Simultaneous(Gesture.Race(pan, doubleTap), zoomGesture);
 }
