@@ -73,6 +73,12 @@ export function ExportDeliveryStep({ backup }: { backup: ExportedBackup }): Reac
         )
       }
     >
+      {!backup.isRestorable && (
+        <Banner
+          tone="error"
+          message="This file holds all your work, but one item in it is damaged, so this version of Snagwren can’t restore it. Keep your earlier backup too, and don’t remove the app."
+        />
+      )}
       <ArchiveCard archive={backup} />
       <MissingFileRows files={backup.missingFiles} />
       <Banner message="The file has no password. Anyone who has it can see your findings and photos." />

@@ -1,4 +1,5 @@
 import { getMediaOwners } from '../../db/queries/backup';
+import { inspectEntries } from '../../domain/backup/archiveLayout';
 import {
   BACKUP_FORMAT,
   BACKUP_FORMAT_VERSION,
@@ -26,18 +27,21 @@ const DUMP_PATH = `${DATA_DIRECTORY}/${DUMP_FILE_NAME}`;
 export interface ExportedBackup extends ArchiveFile {
   createdAt: number;
   missingFiles: MissingFile[];
+  /** False when this version would refuse a record. The archive is still made, as the only full copy. */
+  isRestorable: boolean;
 }
 
 async function writeDumpAndManifest(
   context: ServiceContext,
   mediaBytes: number,
   options: TaskOptions,
-): Promise<Manifest> {
+): Promise<{ manifest: Manifest; isRestorable: boolean }> {
   const { database, fileStore } = context;
   const createdAt = context.clock.getTime();
-  const { recordCounts, mediaPaths } = await database.read((connection) =>
+  const { recordCounts, mediaPaths, validationMessage } = await database.read((connection) =>
     writeDump(connection, fileStore, DUMP_PATH, createStepOptions(options, 0, 0.2)),
   );
+  if (validationMessage !== null) context.logError(new Error(validationMessage));
   const dump = await getFileDigest(fileStore, DUMP_PATH);
   if (dump === null) throw new Error(`The dump "${DUMP_PATH}" was not written`);
   await assertFreeSpace(fileStore, mediaBytes + dump.size);
@@ -62,20 +66,19 @@ async function writeDumpAndManifest(
     createStepOptions(options, 0.2, 1),
   );
   await appendText(fileStore, `${DATA_DIRECTORY}/${MANIFEST_FILE_NAME}`, JSON.stringify(manifest));
-  return manifest;
+  return { manifest, isRestorable: validationMessage === null };
 }
 
-/** A backup that cannot be restored must fail now, while the phone still has the data. */
+/** An incomplete archive, or one past the restore limits, must fail now, while the phone still has the data. */
 async function assertArchiveComplete(
   context: ServiceContext,
   archivePath: string,
   manifest: Manifest,
 ): Promise<void> {
-  const sizes = new Map(
-    (await context.archiver.listEntries(archivePath)).map(({ path, size }) => [path, size]),
-  );
+  const entries = await context.archiver.listEntries(archivePath);
+  inspectEntries(entries);
+  const sizes = new Map(entries.map(({ path, size }) => [path, size]));
   const isComplete =
-    sizes.has(MANIFEST_FILE_NAME) &&
     sizes.get(DUMP_FILE_NAME) === manifest.dump.size &&
     manifest.files.every(({ path, size }) => sizes.get(getEntryPath(path)) === size);
   if (!isComplete) throw new Error(`The entries of "${archivePath}" differ from its manifest`);
@@ -87,7 +90,11 @@ async function writeBackup(context: ServiceContext, options: TaskOptions): Promi
   const mediaBytes = await estimateArchiveBytes(fileStore, await listMediaFiles(fileStore), options.signal);
   await assertFreeSpace(fileStore, mediaBytes);
 
-  const manifest = await writeDumpAndManifest(context, mediaBytes, createStepOptions(options, 0, 0.5));
+  const { manifest, isRestorable } = await writeDumpAndManifest(
+    context,
+    mediaBytes,
+    createStepOptions(options, 0, 0.5),
+  );
   const { createdAt, missingFiles, dump } = manifest;
   const archive = await writeArchive(
     context,
@@ -107,7 +114,7 @@ async function writeBackup(context: ServiceContext, options: TaskOptions): Promi
     path,
     label: downloadingPaths.has(path) ? `${label} (still downloading)` : label,
   }));
-  return { ...archive, createdAt, missingFiles: describedFiles };
+  return { ...archive, createdAt, isRestorable, missingFiles: describedFiles };
 }
 
 /** Writes the archive to a temporary file. It counts as a backup only once it has left the app. */

@@ -11,6 +11,8 @@ import type { TaskOptions } from './progress';
 export interface DumpSummary {
   recordCounts: Record<Entity, number>;
   mediaPaths: string[];
+  /** Why restore would refuse one of the records, or null when it would accept them all. */
+  validationMessage: string | null;
 }
 
 /** Unlike a string, bytes are checked for a short write. */
@@ -25,10 +27,12 @@ export async function writeDump(
   dumpPath: string,
   { onProgress, signal }: TaskOptions,
 ): Promise<DumpSummary> {
+  const { validateRecord } = await import('../../domain/recordSchemas');
   const { captureCount, dailyReviewTime } = await getSettings(connection);
   const settings: BackupSettings = { captureCount, dailyReviewTime };
   const recordCounts = {} as Record<Entity, number>;
   const mediaPaths = new Set<string>();
+  let validationMessage: string | null = null;
 
   await appendText(fileStore, dumpPath, `{"settings":${JSON.stringify(settings)},"records":{`);
   for (const [entityIndex, entity] of ENTITIES.entries()) {
@@ -40,12 +44,16 @@ export async function writeDump(
       const lines = page.map((record) => JSON.stringify(record)).join(',\n');
       await appendText(fileStore, dumpPath, `${recordCounts[entity] > 0 ? ',' : ''}\n${lines}`);
       recordCounts[entity] += page.length;
-      for (const path of page.flatMap(getMediaPaths)) mediaPaths.add(path);
+      for (const record of page) {
+        for (const path of getMediaPaths(record)) mediaPaths.add(path);
+        const validation = validateRecord(entity, record);
+        if (!validation.isValid) validationMessage ??= validation.message;
+      }
       page = await getRecordPage(connection, entity, lastRecord.id);
     }
     await appendText(fileStore, dumpPath, ']');
     onProgress((entityIndex + 1) / ENTITIES.length);
   }
   await appendText(fileStore, dumpPath, '}}\n');
-  return { recordCounts, mediaPaths: [...mediaPaths] };
+  return { recordCounts, mediaPaths: [...mediaPaths], validationMessage };
 }

@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { putRecords } from '../../../src/db/queries/records';
 import { getSettings } from '../../../src/db/queries/settings';
 import { saveBackup } from '../../../src/services/backup/deliverArchive';
 import { exportBackup } from '../../../src/services/backup/exportBackup';
@@ -8,6 +9,7 @@ import { exportRawFiles } from '../../../src/services/backup/exportRawFiles';
 import { createServiceContext } from '../../../src/services/ServiceContext';
 import { emptyTrash } from '../../../src/services/trash/purgeTrash';
 import { exportBackupFile, SILENT_TASK, stageBackupFile } from '../../support/backupFiles';
+import { buildListItem } from '../../support/buildListItem';
 import { captureFinding } from '../../support/captureFinding';
 import { createTestContext } from '../../support/createTestContext';
 import { createTemporaryDirectory } from '../../support/temporaryDirectory';
@@ -72,6 +74,15 @@ test('a missing file is named to the user and in the manifest', async () => {
   expect(
     readDocuments(readEntries(join(context.documentDirectory, backup.path))).manifest.missingFiles,
   ).toEqual([path]);
+});
+
+test('a record that restore would refuse is exported, with a warning', async () => {
+  const context = await createTestContext();
+  const items = [buildListItem('area', 'Roof', { color: 'not a colour' })];
+  await context.database.write((connection) => putRecords(connection, 'listItem', items));
+
+  expect((await exportBackup(context, SILENT_TASK)).isRestorable).toBe(false);
+  expect(context.takeLoggedErrors()).toHaveLength(1);
 });
 
 test('export refuses to start without enough free space', async () => {
