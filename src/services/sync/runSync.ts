@@ -17,6 +17,16 @@ export type SyncOutcome = 'completed' | 'inactive' | SyncProblem;
 
 const mutexesByDatabase = new WeakMap<Database, Mutex>();
 
+/** Runs `action` after any run in progress, and keeps the next one waiting. */
+export function runWithSyncLock<Result>(
+  { database }: ServiceContext,
+  action: () => Promise<Result>,
+): Promise<Result> {
+  const mutex = mutexesByDatabase.get(database) ?? new Mutex();
+  mutexesByDatabase.set(database, mutex);
+  return mutex.runExclusive(action);
+}
+
 /** Returns null when sync must not run. */
 function getActiveDeviceId(context: ServiceContext): Promise<string | null> {
   return context.database.read(async (connection) => {
@@ -51,9 +61,7 @@ async function runSession(session: SyncSession): Promise<SyncOutcome> {
 
 /** Syncs once, after any run in progress, and stores the outcome for the status. */
 export function runSync(context: ServiceContext, signal?: AbortSignal): Promise<SyncOutcome> {
-  const mutex = mutexesByDatabase.get(context.database) ?? new Mutex();
-  mutexesByDatabase.set(context.database, mutex);
-  return mutex.runExclusive(async () => {
+  return runWithSyncLock(context, async () => {
     const deviceId = await getActiveDeviceId(context);
     if (deviceId === null) return 'inactive';
     try {

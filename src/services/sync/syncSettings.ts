@@ -5,7 +5,13 @@ import { AppError } from '../../domain/errors';
 import { assertFeatureAllowed, getPlan } from '../billing/enforcePlan';
 import type { ServiceContext } from '../ServiceContext';
 import { changeSettings } from '../settings/changeSettings';
-import { runSync } from './runSync';
+import { runSync, runWithSyncLock } from './runSync';
+
+/** Returns false on cancel. A run checks the account only as it starts, so none may span the chooser. */
+async function chooseAccount(context: ServiceContext): Promise<boolean> {
+  const { signIn } = context.cloudFiles;
+  return signIn === null || runWithSyncLock(context, signIn);
+}
 
 /** Stays off when the user cancels the account chooser. The sync job makes the first run. */
 export async function turnSyncOn(context: ServiceContext): Promise<void> {
@@ -15,7 +21,7 @@ export async function turnSyncOn(context: ServiceContext): Promise<void> {
     });
   }
   assertFeatureAllowed(await context.database.read((connection) => getPlan(context, connection)), 'sync');
-  if ((await context.cloudFiles.signIn?.()) === false) return;
+  if (!(await chooseAccount(context))) return;
   await context.database.write(async (connection) => {
     await updateSettings(connection, { syncOn: true });
     await updateSyncState(connection, { problem: null, lastSyncedAt: null });
@@ -28,7 +34,7 @@ export function turnSyncOff(context: ServiceContext): Promise<void> {
 }
 
 export async function signInToCloud(context: ServiceContext): Promise<void> {
-  if (await context.cloudFiles.signIn?.()) await runSync(context);
+  if (await chooseAccount(context)) await runSync(context);
 }
 
 /** The user's consent to merge this phone's work into the account that is now signed in. */
