@@ -14,6 +14,7 @@ import { ExportBackupScreen } from '../screens/backup/ExportBackupScreen';
 import { RestoreBackupScreen } from '../screens/backup/RestoreBackupScreen';
 import { AddPhotoScreen } from '../screens/capture/AddPhotoScreen';
 import { CaptureScreen } from '../screens/capture/CaptureScreen';
+import { DailyReviewScreen } from '../screens/dailyReview/DailyReviewScreen';
 import { FindingDetailScreen } from '../screens/finding/FindingDetailScreen';
 import { ListsScreen } from '../screens/lists/ListsScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
@@ -59,6 +60,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
             <Stack.Screen name="VisitForm" component={VisitFormScreen} />
             <Stack.Screen name="FindingDetail" component={FindingDetailScreen} />
+            <Stack.Screen name="DailyReview" component={DailyReviewScreen} />
             <Stack.Screen name="Reinspection" component={ReinspectionScreen} />
             <Stack.Screen name="Capture" component={CaptureScreen} options={CAMERA_OPTIONS} />
             <Stack.Screen name="AddPhoto" component={AddPhotoScreen} options={CAMERA_OPTIONS} />

@@ -1,12 +1,15 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../constants/theme';
+import { colors, spacing } from '../../constants/theme';
 import { getFindingTitle, type FindingSummary } from '../../domain/findingSummary';
 import type { ListItem } from '../../domain/records';
+import { useDueState } from '../../hooks/useDueState';
+import { DueBadge } from '../followUp/DueBadge';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
+import { Checkbox } from '../ui/Checkbox';
 import { FindingThumbnail } from './FindingThumbnail';
 import { FindingTitle } from './FindingTitle';
 import { StatusBadge } from './StatusBadge';
@@ -16,32 +19,46 @@ interface FindingCardProps {
   listItems: readonly ListItem[];
   /** For a list that spans several visits. */
   showsVisitName?: boolean;
+  /** Undefined while no selection is active. */
+  isSelected?: boolean | undefined;
   onPress: (findingId: string) => void;
+  /** Called for a long press, and for every press while a selection is active. */
+  onToggle?: (findingId: string) => void;
 }
 
 export const FindingCard = memo(function FindingCard({
   finding,
   listItems,
   showsVisitName = false,
+  isSelected,
   onPress,
+  onToggle,
 }: FindingCardProps): ReactElement {
   const status = listItems.find((item) => item.id === finding.statusId);
   const owner = listItems.find((item) => item.id === finding.ownerId);
   const isCritical = finding.priority === 'critical';
+  const isSelecting = isSelected !== undefined;
+  const dueState = useDueState(finding, listItems);
+  const toggleFinding = onToggle && ((): void => onToggle(finding.id));
   const labelParts = [
     `#${finding.sequenceNumber} ${getFindingTitle(finding)}`,
     isCritical && 'Critical',
     status?.name,
     owner?.name,
+    dueState?.label,
     showsVisitName && finding.visitName,
   ];
 
   return (
     <Card
       label={labelParts.filter(Boolean).join(', ')}
-      onPress={() => onPress(finding.id)}
-      style={styles.card}
+      role={isSelecting ? 'checkbox' : 'button'}
+      aria-checked={isSelected}
+      onPress={() => (isSelecting ? toggleFinding?.() : onPress(finding.id))}
+      onLongPress={toggleFinding}
+      style={[styles.card, isSelected && styles.selected]}
     >
+      {isSelecting && <Checkbox isChecked={isSelected} />}
       <FindingThumbnail finding={finding} />
       <View style={styles.texts}>
         <FindingTitle finding={finding} />
@@ -53,6 +70,7 @@ export const FindingCard = memo(function FindingCard({
         <View style={styles.badges}>
           {isCritical && <Badge label="Critical" tone="critical" />}
           <StatusBadge status={status} />
+          {dueState && <DueBadge dueState={dueState} />}
           {owner && (
             <AppText variant="caption" color="textSecondary" numberOfLines={1}>
               {owner.name}
@@ -66,6 +84,7 @@ export const FindingCard = memo(function FindingCard({
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 10, marginBottom: 10 },
+  selected: { backgroundColor: colors.brandTintLight },
   texts: { flex: 1, gap: spacing.xs },
   badges: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: spacing.xs },
 });

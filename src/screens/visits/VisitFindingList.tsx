@@ -1,6 +1,6 @@
 import Camera from 'lucide-react-native/icons/camera';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FindingCard } from '../../components/findings/FindingCard';
@@ -10,6 +10,7 @@ import { QueryBoundary } from '../../components/ui/QueryBoundary';
 import { SearchField } from '../../components/ui/SearchField';
 import { spacing } from '../../constants/theme';
 import type { VisitFilter } from '../../db/queries/visitFindings';
+import type { FindingSelection } from '../../hooks/useFindingSelection';
 import { useListItems } from '../../hooks/useListItems';
 import { useOpenFinding } from '../../hooks/useOpenFinding';
 import { usePageLimit } from '../../hooks/usePageLimit';
@@ -19,9 +20,19 @@ import { ReinspectionPanel } from './ReinspectionPanel';
 import { VisitFilterChips } from './VisitFilterChips';
 import { VisitOverview } from './VisitOverview';
 
-export function VisitFindingList({ visit }: { visit: VisitWithCounts }): ReactElement {
-  const emptyFilter: VisitFilter = { visitId: visit.id, searchQuery: '', fields: {} };
-  const [filter, setFilter] = useState(emptyFilter);
+interface VisitFindingListProps {
+  visit: VisitWithCounts;
+  filter: VisitFilter;
+  selection: FindingSelection;
+  onChangeFilter: (filter: VisitFilter) => void;
+}
+
+export function VisitFindingList({
+  visit,
+  filter,
+  selection,
+  onChangeFilter,
+}: VisitFindingListProps): ReactElement {
   const { limit, loadNextPage } = usePageLimit(JSON.stringify(filter));
   const query = useVisitFindings(filter, limit);
   const listItems = useListItems();
@@ -37,12 +48,12 @@ export function VisitFindingList({ visit }: { visit: VisitWithCounts }): ReactEl
           <SearchField
             label="Search notes and voice"
             value={filter.searchQuery}
-            onChangeText={(searchQuery) => setFilter({ ...filter, searchQuery })}
+            onChangeText={(searchQuery) => onChangeFilter({ ...filter, searchQuery })}
           />
           <VisitFilterChips
             fields={filter.fields}
             listItems={listItems}
-            onChange={(fields) => setFilter({ ...filter, fields })}
+            onChange={(fields) => onChangeFilter({ ...filter, fields })}
           />
         </View>
       )}
@@ -60,7 +71,10 @@ export function VisitFindingList({ visit }: { visit: VisitWithCounts }): ReactEl
       <EmptyState
         icon={SearchX}
         message="No findings match."
-        action={{ label: 'Show all findings', onPress: () => setFilter(emptyFilter) }}
+        action={{
+          label: 'Show all findings',
+          onPress: () => onChangeFilter({ ...filter, searchQuery: '', fields: {} }),
+        }}
       />
     );
 
@@ -85,7 +99,13 @@ export function VisitFindingList({ visit }: { visit: VisitWithCounts }): ReactEl
               findingCount={areaCounts.find(({ areaId }) => areaId === item.areaId)?.findingCount ?? 0}
             />
           )}
-          <FindingCard finding={item} listItems={listItems} onPress={openFinding} />
+          <FindingCard
+            finding={item}
+            listItems={listItems}
+            isSelected={selection.getIsSelected(item.id)}
+            onPress={openFinding}
+            onToggle={selection.toggleFinding}
+          />
         </>
       )}
     />

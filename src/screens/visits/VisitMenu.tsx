@@ -1,5 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -16,6 +17,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useNextVisit } from '../../hooks/useReinspection';
 import { useServiceMutation } from '../../hooks/useServiceMutation';
 import { useToast } from '../../hooks/useToast';
+import type { VisitWithCounts } from '../../hooks/useVisits';
 import { deleteVisit } from '../../services/visits/deleteVisit';
 import { finishVisit, reopenVisit } from '../../services/visits/editVisit';
 import { useStartReinspection } from './useStartReinspection';
@@ -27,7 +29,12 @@ function getDeletionMessage(visit: Visit): string {
     : `Findings from earlier visits are kept, with the status that they had before. This visit’s results and new findings stay ${retention}`;
 }
 
-export function VisitMenu({ visit }: { visit: Visit }): ReactElement {
+interface VisitMenuProps {
+  visit: VisitWithCounts;
+  onSelectFindings: () => void;
+}
+
+export function VisitMenu({ visit, onSelectFindings }: VisitMenuProps): ReactElement {
   const navigation = useAppNavigation();
   const { showToast } = useToast();
   const [openSheet, setOpenSheet] = useState<'menu' | 'delete' | null>(null);
@@ -62,6 +69,13 @@ export function VisitMenu({ visit }: { visit: Visit }): ReactElement {
               description: 'Name, site, client and summary',
               icon: Pencil,
               onPress: () => navigation.navigate('VisitForm', { visitId: visit.id }),
+            },
+            {
+              label: 'Select findings',
+              description: 'Change several at once',
+              icon: ListChecks,
+              disabled: visit.findingCount === 0,
+              onPress: onSelectFindings,
             },
             {
               label: 'Re-inspect',

@@ -1,5 +1,6 @@
 import type { Connection } from '../../db/Database';
 import { getRecords, updateRecords } from '../../db/queries/records';
+import { assertFutureTimes } from '../../domain/followUp';
 import { groupBy } from '../../domain/groupBy';
 import { addManualFields } from '../../domain/manualFields';
 import { LIST_FIELDS, type Finding, type ListField } from '../../domain/records';
@@ -20,6 +21,7 @@ export async function applyFindingEdit(
   edit: FindingEdit,
   now: number,
 ): Promise<void> {
+  assertFutureTimes(edit, now);
   const editedFields = LIST_FIELDS.filter((field) => edit[field] !== undefined);
   const liveFindings = (await getRecords(connection, 'finding', findingIds)).filter(
     ({ deletedAt }) => deletedAt === null,

@@ -1,0 +1,83 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Check from 'lucide-react-native/icons/check';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import Swipeable, {
+  SwipeDirection,
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { AppText } from '../../components/ui/AppText';
+import { Icon } from '../../components/ui/Icon';
+import { colors, radii, spacing } from '../../constants/theme';
+
+const ACTION_WIDTH = 124;
+/** The panel extends under the card's rounded corners. */
+const CARD_OVERLAP = radii.card * 2;
+
+function ActionPanel(props: { label: string; icon: LucideIcon; style: StyleProp<ViewStyle> }): ReactElement {
+  return (
+    <View aria-hidden style={[styles.panel, props.style]}>
+      <Icon icon={props.icon} color="onDark" />
+      <AppText variant="captionBold" color="onDark" align="center">
+        {props.label}
+      </AppText>
+    </View>
+  );
+}
+
+const renderReviewedPanel = (): ReactElement => (
+  <ActionPanel label="Mark reviewed" icon={Check} style={styles.reviewed} />
+);
+const renderOpenPanel = (): ReactElement => (
+  <ActionPanel label="Open" icon={ArrowRight} style={styles.open} />
+);
+
+interface SwipeActionsProps {
+  findingId: string;
+  isEnabled: boolean;
+  onMarkReviewed: () => void;
+  onOpen: () => void;
+  children: ReactNode;
+}
+
+/** Releasing a swipe past half of its panel runs the action. */
+export function SwipeActions(props: SwipeActionsProps): ReactElement {
+  const { findingId, isEnabled, onMarkReviewed, onOpen, children } = props;
+  const swipeable = useRef<SwipeableMethods>(null);
+
+  // The list recycles this row for the next finding while it is still displaced.
+  useEffect(() => {
+    swipeable.current?.reset();
+  }, [findingId]);
+
+  return (
+    <Swipeable
+      ref={swipeable}
+      enabled={isEnabled}
+      overshootLeft={false}
+      overshootRight={false}
+      renderLeftActions={renderReviewedPanel}
+      renderRightActions={renderOpenPanel}
+      onSwipeableWillOpen={(direction) => (direction === SwipeDirection.RIGHT ? onMarkReviewed() : onOpen())}
+      onSwipeableOpen={() => swipeable.current?.close()}
+      containerStyle={styles.container}
+    >
+      {children}
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { overflow: 'visible', marginBottom: 10 },
+  panel: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    width: ACTION_WIDTH + CARD_OVERLAP,
+    borderRadius: radii.card,
+  },
+  reviewed: { marginRight: -CARD_OVERLAP, paddingRight: CARD_OVERLAP, backgroundColor: colors.done },
+  open: { marginLeft: -CARD_OVERLAP, paddingLeft: CARD_OVERLAP, backgroundColor: colors.brand },
+});
