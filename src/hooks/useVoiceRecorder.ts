@@ -72,7 +72,7 @@ export function useVoiceRecorder(
       return;
     }
     showToast({
-      message: 'The microphone is turned off for Snagwren.',
+      message: 'The microphone is off.',
       tone: 'info',
       action: { label: 'Open settings', onPress: microphone.requestPermission },
     });

@@ -2,7 +2,7 @@ import Flashlight from 'lucide-react-native/icons/flashlight';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { contentColumn, sizes, spacing } from '../../constants/theme';
@@ -14,6 +14,7 @@ import { Screen } from '../ui/Screen';
 import { useBackButton } from '../ui/useBackButton';
 import { CameraNotices } from './CameraNotices';
 import { Viewfinder } from './Viewfinder';
+import { ZoomButton } from './ZoomButton';
 
 interface CameraLayoutProps {
   camera: CameraControl;
@@ -37,6 +38,7 @@ export function CameraLayout({
 }: CameraLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
   useBackButton(onClose, useIsScreenFocused());
+  const isKeyboardOpen = useKeyboardState((state) => state.isVisible);
   const { isTorchOn } = camera.viewProps;
   const safeArea = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
 
@@ -68,6 +70,7 @@ export function CameraLayout({
           <CameraNotices camera={camera} />
           {camera.problem !== null && placeholder}
         </ScrollView>
+        {!isKeyboardOpen && <ZoomButton camera={camera} style={styles.zoom} />}
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <BottomBar style={[styles.controls, { paddingBottom: insets.bottom + spacing.sm }]}>
             {children}
@@ -90,5 +93,6 @@ const styles = StyleSheet.create({
   title: { flex: 1, alignItems: 'center' },
   headerSpacer: { width: sizes.touchTarget },
   notices: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.md },
+  zoom: { alignSelf: 'flex-end', marginEnd: spacing.md, marginBottom: spacing.lg },
   controls: { gap: spacing.sm, paddingHorizontal: spacing.md },
 });

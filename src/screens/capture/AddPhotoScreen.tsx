@@ -6,9 +6,8 @@ import { CameraLayout } from '../../components/camera/CameraLayout';
 import { CameraPlaceholder } from '../../components/camera/CameraPlaceholder';
 import { ImportButton } from '../../components/camera/ImportButton';
 import { ShutterButton } from '../../components/camera/ShutterButton';
-import { ZoomButton } from '../../components/camera/ZoomButton';
 import { Chip } from '../../components/ui/Chip';
-import { spacing } from '../../constants/theme';
+import { sizes, spacing } from '../../constants/theme';
 import { getFindingPhotos } from '../../db/queries/photos';
 import { assertPhotoCountAllowed } from '../../domain/mediaLimits';
 import { useCamera } from '../../hooks/useCamera';
@@ -55,17 +54,17 @@ export function AddPhotoScreen({ navigation, route: { params } }: RootScreenProp
       onClose={addition.isPending ? () => undefined : closeScreen}
     >
       <View style={styles.controls}>
-        <ImportButton
-          photoCount={photoCount}
-          onImport={(images) => addition.mutate(() => Promise.resolve(images))}
-        />
+        <View style={styles.spacer} />
         {camera.problem === null && (
           <ShutterButton
             disabled={!camera.isReady || addition.isPending}
             onPress={() => addition.mutate(async () => [await camera.takePicture()])}
           />
         )}
-        <ZoomButton camera={camera} />
+        <ImportButton
+          photoCount={photoCount}
+          onImport={(images) => addition.mutate(() => Promise.resolve(images))}
+        />
       </View>
     </CameraLayout>
   );
@@ -75,7 +74,8 @@ const styles = StyleSheet.create({
   controls: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-evenly',
-    paddingVertical: spacing.md,
+    justifyContent: 'space-between',
+    paddingBottom: spacing.md,
   },
+  spacer: { width: sizes.touchTarget },
 });

@@ -5,7 +5,6 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { ImportButton } from '../../components/camera/ImportButton';
 import { ShutterButton } from '../../components/camera/ShutterButton';
-import { ZoomButton } from '../../components/camera/ZoomButton';
 import { Button } from '../../components/ui/Button';
 import { RecordingMeter } from '../../components/voice/RecordingMeter';
 import { spacing } from '../../constants/theme';
@@ -46,7 +45,6 @@ export function CaptureControls({
 
   return (
     <>
-      {!isTyping && <ZoomButton camera={camera} style={styles.zoom} />}
       <View style={[styles.row, styles.alignEnd]}>
         <View style={styles.fill}>
           <DraftMediaStrip draft={draft} />
@@ -88,7 +86,6 @@ export function CaptureControls({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   fill: { flex: 1 },
-  zoom: { alignSelf: 'flex-end' },
   alignEnd: { alignItems: 'flex-end' },
   actionRow: { gap: spacing.md, paddingTop: spacing.sm },
   save: {

@@ -5,7 +5,7 @@ import { getDraft } from '../../../src/db/queries/drafts';
 import { createListItem } from '../../../src/services/lists/editListItems';
 import { changeSettings } from '../../../src/services/settings/changeSettings';
 import { createVisit } from '../../../src/services/visits/createVisit';
-import { captureFinding } from '../../support/captureFinding';
+import { captureFinding, fillDraft } from '../../support/captureFinding';
 import type { TestContext } from '../../support/createTestContext';
 import { getCurrentRouteName, navigateTo, relaunchApp, renderApp } from '../../support/renderApp';
 import { openCapture, pressButton, readRecords, recordVoiceNote, typeNote } from './captureActions';
@@ -139,6 +139,16 @@ test('the chosen visit, a pin and Critical reach the finding, and the note clear
     { visitId: visit.id, areaId: hallway.id, priority: 'critical' },
   ]);
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('');
+});
+
+test('a draft photo can be removed', async () => {
+  await fillDraft(context, { photos: 2 });
+  await openCapture();
+
+  await pressButton('Photo 1');
+  await pressButton('Remove photo');
+
+  await waitFor(() => expect(screen.getAllByLabelText(/^Photo \d$/)).toHaveLength(1));
 });
 
 test('the torch and zoom buttons reach the camera', async () => {
