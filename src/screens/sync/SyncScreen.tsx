@@ -17,7 +17,7 @@ import { ScrollBody } from '../../components/ui/ScrollBody';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { spacing } from '../../constants/theme';
 import { formatCount } from '../../domain/formatQuantities';
-import type { SyncStatus } from '../../domain/sync/syncStatus';
+import type { SyncStatus, SyncStatusType } from '../../domain/sync/syncStatus';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useSyncStatus, useSyncSwitch } from '../../hooks/useSyncStatus';
@@ -25,8 +25,16 @@ import { SyncAction } from './SyncAction';
 import { SyncNotices } from './SyncNotices';
 import { SyncStatusCard } from './SyncStatusCard';
 
+const CLOUD_READABLE_TYPES: SyncStatusType[] = ['upToDate', 'syncing', 'storageFull'];
+
 function formatPendingCount(count: number): string {
   return count === 0 ? 'Nothing' : formatCount(count, 'item');
+}
+
+/** A phone that cannot read the cloud does not know that nothing is waiting there. */
+function formatIncomingCount({ type, incomingCount, newerCount }: SyncStatus): string {
+  const count = incomingCount + newerCount;
+  return count === 0 && !CLOUD_READABLE_TYPES.includes(type) ? 'Not known' : formatPendingCount(count);
 }
 
 function SyncDetails({ status }: { status: SyncStatus }): ReactElement {
@@ -48,7 +56,7 @@ function SyncDetails({ status }: { status: SyncStatus }): ReactElement {
         {status.isOn && (
           <>
             <Row icon={CloudUpload} label="To send" value={formatPendingCount(status.outgoingCount)} />
-            <Row icon={CloudDownload} label="To receive" value={formatPendingCount(status.incomingCount)} />
+            <Row icon={CloudDownload} label="To receive" value={formatIncomingCount(status)} />
             <Row icon={Clock} label="Last synced" value={lastSynced} />
           </>
         )}

@@ -93,6 +93,34 @@ export const SCREENSHOTS: ScreenshotEntry[] = [
     },
   },
   {
+    name: 'phone-full',
+    scenario: 'synced',
+    async runSteps(page) {
+      await changeInBackground(page, () => {
+        const { cloudFiles, disk } = window.snagwren;
+        disk.setFreeBytes(0);
+        const file = { filePath: 'media/branding/logo.png', width: 1, height: 1 };
+        const profile = {
+          id: 'profile',
+          updatedAt: Date.now(),
+          deletedAt: null,
+          companyName: null,
+          inspectorName: null,
+          contactLine: null,
+          logo: file,
+          signature: null,
+        };
+        const media = { path: file.filePath, version: 1, cloudId: 'media-tablet/logo.png', size: 1 };
+        const changes = [
+          { formatVersion: 1, entity: 'reportProfile', record: profile },
+          { formatVersion: 1, entity: 'media', record: media },
+        ];
+        return cloudFiles.writeText('log-tablet.1/0001-a.json', JSON.stringify(changes));
+      });
+      await openSyncScreen(page, 'This phone is low on storage');
+    },
+  },
+  {
     name: 'paused',
     scenario: 'synced',
     async runSteps(page) {
