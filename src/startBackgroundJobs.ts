@@ -3,6 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { startBackgroundJob, type BackgroundJob } from './services/background/BackgroundJob';
 import { createEntitlementJob } from './services/billing/subscription';
 import { createDerivedImageJob } from './services/photos/derivedImageJob';
+import { createNotificationJob } from './services/reminders/notificationJob';
 import type { ServiceContext } from './services/ServiceContext';
 import { createTranscriptionJob } from './services/transcription/transcriptionJob';
 import { createSyncJob } from './services/sync/syncJob';
@@ -21,6 +22,7 @@ export function startBackgroundJobs({ context, stores }: JobEnvironment): () => 
     createEntitlementJob(context),
     createDerivedImageJob(context),
     createTranscriptionJob(context, (activeFindingId) => stores.transcription.setState({ activeFindingId })),
+    createNotificationJob(context),
     createPurgeJob(context),
     createSyncJob(context),
   ];

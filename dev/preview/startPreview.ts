@@ -6,6 +6,7 @@ import { navigationRef } from '../../src/navigation/navigationRef';
 import { grantPro } from '../billing.fake';
 import { renderControlPanel } from './controlPanel';
 import { createPreviewDependencies, type PreviewDependencies } from './createPreviewDependencies';
+import { startNotificationBanners } from './notificationBanners';
 import { clearPreviewStorage, previewStorage, scenarioName, storageNamespace } from './previewStorage';
 import { isScenarioSeeded, seedScenario } from './seedScenario';
 import { showMessage } from './showMessage';
@@ -47,6 +48,7 @@ export async function startPreview(): Promise<void> {
   const dependencies = await createPreviewDependencies();
   persistClockOffset(dependencies);
   renderControlPanel(dependencies);
+  startNotificationBanners(dependencies.notifications);
   if (unseededScenario !== null) await seedScenario(dependencies, unseededScenario);
   if (new URLSearchParams(location.search).get('plan') === 'pro') await grantPro(dependencies);
   window.snagwren = { ...dependencies, navigation: navigationRef };

@@ -141,3 +141,22 @@ body > div[style*='safe-area-inset'] {
 .date-picker input {
   min-height: 48px;
 }
+
+.notification {
+  position: fixed;
+  inset: calc(var(--inset-top) + 4px) 8px auto;
+  z-index: 9000;
+  display: grid;
+  gap: 2px;
+  padding: 12px 16px;
+  border: 0;
+  border-radius: 18px;
+  background: #2c2c2e;
+  box-shadow: 0 6px 24px rgb(0 0 0 / 30%);
+  color: #fff;
+  font:
+    15px/20px system-ui,
+    sans-serif;
+  text-align: start;
+  cursor: pointer;
+}

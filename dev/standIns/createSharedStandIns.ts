@@ -9,6 +9,7 @@ import { createStandInDisk } from './disk';
 import { createStandInHaptics } from './haptics';
 import type { KeyValueStorage } from './keyValueStorage';
 import { createStandInNetwork } from './network';
+import { createStandInNotifications } from './notifications';
 import { createStandInPermissions } from './permissions';
 import { createStandInSecureStore } from './secureStore';
 import { createStandInTranscriber } from './transcriber';
@@ -38,6 +39,7 @@ export function createSharedStandIns({
     disk: createStandInDisk(),
     haptics: createStandInHaptics(),
     network,
+    notifications: createStandInNotifications(clock, storage),
     permissions,
     secureStore: createStandInSecureStore(storage),
     transcriber: createStandInTranscriber(),

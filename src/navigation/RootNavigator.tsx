@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { QueryBoundary } from '../components/ui/QueryBoundary';
@@ -30,6 +30,7 @@ import { RecentlyDeletedScreen } from '../screens/trash/RecentlyDeletedScreen';
 import { navigationRef } from './navigationRef';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
+import { useNotificationTaps } from './useNotificationTaps';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -47,10 +48,17 @@ const DRAGGING_SCREEN_OPTIONS = { gestureEnabled: false, animation: 'fade' } as 
 export function RootNavigator(): ReactElement {
   const settingsQuery = useSettings();
   const animation = useReducedMotion() ? 'fade' : 'default';
+  const [isReady, setIsReady] = useState(false);
+  useNotificationTaps(isReady);
   return (
     <QueryBoundary query={settingsQuery}>
       {(settings) => (
-        <NavigationContainer ref={navigationRef} theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
+        <NavigationContainer
+          ref={navigationRef}
+          onReady={() => setIsReady(true)}
+          theme={NAVIGATION_THEME}
+          documentTitle={{ enabled: false }}
+        >
           <Stack.Navigator
             initialRouteName={settings.isOnboarded ? 'Tabs' : 'Onboarding'}
             screenOptions={{ headerShown: false, animation }}

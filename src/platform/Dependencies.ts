@@ -16,6 +16,7 @@ import type { Graphics } from './Graphics';
 import type { Haptics } from './Haptics';
 import type { Locale } from './Locale';
 import type { Network } from './Network';
+import type { Notifications } from './Notifications';
 import type { Permissions } from './Permissions';
 import type { PhotoLibrary } from './PhotoLibrary';
 import type { Printer } from './Printer';
@@ -50,6 +51,7 @@ export interface Dependencies {
   /** Records an error that no screen shows, such as the failure of a background job. */
   logError: (error: unknown) => void;
   network: Network;
+  notifications: Notifications;
   openSqlExecutor: () => Promise<SqlExecutor>;
   permissions: Permissions;
   photoLibrary: PhotoLibrary;

@@ -15,6 +15,7 @@ import { deviceGraphics } from './deviceGraphics';
 import { createDeviceHaptics } from './deviceHaptics';
 import { getDeviceLocale } from './deviceLocale';
 import { createDeviceNetwork } from './deviceNetwork';
+import { createDeviceNotifications } from './deviceNotifications';
 import { devicePermissions } from './devicePermissions';
 import { devicePhotoLibrary } from './devicePhotoLibrary';
 import { createDevicePrinter } from './devicePrinter';
@@ -52,6 +53,7 @@ export function createDeviceDependencies(): Dependencies {
     loadReportFonts: loadDeviceReportFonts,
     logError,
     network: createDeviceNetwork(),
+    notifications: createDeviceNotifications(),
     openSqlExecutor: openDeviceSqlExecutor,
     permissions: devicePermissions,
     photoLibrary: devicePhotoLibrary,

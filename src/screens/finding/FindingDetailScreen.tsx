@@ -10,6 +10,7 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { FindingFieldRows } from './FindingFieldRows';
 import { FindingHistory } from './FindingHistory';
 import { FindingMenu } from './FindingMenu';
+import { FollowUpRows } from './FollowUpRows';
 import { NoteField } from './NoteField';
 import { PhotoCarousel } from './PhotoCarousel';
 import { ReviewedFooter } from './ReviewedFooter';
@@ -32,6 +33,7 @@ export function FindingDetailScreen({ route }: RootScreenProps<'FindingDetail'>)
             <NoteField finding={finding} />
             <VoiceNoteSection finding={finding} />
             <FindingFieldRows finding={finding} />
+            <FollowUpRows finding={finding} />
             <FindingHistory finding={finding} visit={visit} photos={photos} />
           </ScrollBody>
         </Screen>
