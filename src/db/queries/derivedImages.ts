@@ -12,7 +12,8 @@ const PHOTO_ROW_ID = sql<number>`${photos}.rowid`;
 
 const IS_CURRENT_IMAGE = and(
   eq(derivedImages.filePath, photos.filePath),
-  eq(derivedImages.shapes, ANNOTATED_PHOTO_COLUMNS.shapes),
+  // The unary plus stops SQLite from joining by `shapes`, which most photos share and so is quadratic.
+  eq(sql`+${derivedImages.shapes}`, ANNOTATED_PHOTO_COLUMNS.shapes),
 );
 
 export async function putDerivedImage(connection: Connection, photo: AnnotatedPhoto): Promise<void> {
