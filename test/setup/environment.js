@@ -8,5 +8,7 @@ module.exports = class CanvasKitEnvironment extends TestEnvironment {
   async setup() {
     await super.setup();
     this.global.CanvasKit = await canvasKitPromise;
+    // unpdf loads pdf.js with a native `import()`, which the sandbox forbids.
+    this.global.unpdf = require('unpdf');
   }
 };

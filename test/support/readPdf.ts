@@ -1,7 +1,10 @@
 import { readFile } from 'node:fs/promises';
 
 import sharp from 'sharp';
-import { extractImages, getDocumentProxy } from 'unpdf';
+import * as unpdf from 'unpdf';
+
+/** Jest's environment provides a copy that is loaded outside the sandbox. */
+const { extractImages, getDocumentProxy } = (globalThis as { unpdf?: typeof unpdf }).unpdf ?? unpdf;
 
 export interface PdfImage {
   width: number;

@@ -1,6 +1,6 @@
 import { formatLongDate, type DateLocale } from '../formatDates';
 import type { ImageFile, ReportSection } from '../records';
-import { buildReportFinding, OUTCOME_BADGES, type BuildOptions } from './buildReportFinding';
+import { OUTCOME_BADGES, type BuildOptions } from './buildReportFinding';
 import { formatDateRange } from './dateRanges';
 import {
   describeMissingImage,
@@ -11,7 +11,7 @@ import {
   type ReportTotal,
   type SectionContent,
 } from './reportModel';
-import { getIncludedFindings, getOutcome, type ReportSource, type SourceFinding } from './reportSource';
+import { getOutcome, type ReportSource, type SourceFinding } from './reportSource';
 import { isInSection, SECTION_TITLES, sortSections } from './sections';
 
 const SECTION_TONES: Record<ReportSection, ReportTone> = {
@@ -65,12 +65,13 @@ export function getReportTitle({ visit }: ReportSource): string {
   return visit?.name ?? 'Findings';
 }
 
-export function buildReport(source: ReportSource, options: BuildOptions): Report {
+/** `findings` holds the result of `buildReportFinding` for each included finding, in print order. */
+export function buildReport(
+  source: ReportSource,
+  findings: ReadonlyMap<SourceFinding, ReportFinding>,
+  { locale, images }: BuildOptions,
+): Report {
   const { request, visit, profile } = source;
-  const { locale, images } = options;
-  const findings = new Map(
-    getIncludedFindings(source).map((finding) => [finding, buildReportFinding(finding, source, options)]),
-  );
   const overview = [...findings.values()];
   const sections = buildSections(request.sections, findings);
   const sectionTotals = sections.map(({ title, tone, entries }) => ({

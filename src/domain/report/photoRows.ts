@@ -60,7 +60,10 @@ function arrangeJustifiedRows(photos: readonly ReportPhoto[], bounds: Size): Pho
  * Pairs before and after photos, then fills rows with the rest. `bounds` is the width of the text column and
  * the greatest height of a row.
  */
-export function arrangePhotoRows({ number, photos, afterPhotos }: ReportFinding, bounds: Size): PhotoRow[] {
+export function arrangePhotoRows(
+  { number, photos, afterPhotos }: Pick<ReportFinding, 'number' | 'photos' | 'afterPhotos'>,
+  bounds: Size,
+): PhotoRow[] {
   const columnBounds = { width: (bounds.width - PHOTO_GAP) / 2, height: bounds.height };
   const pairs = photos.flatMap((before, index) => {
     const after = afterPhotos[index];

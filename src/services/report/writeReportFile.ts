@@ -1,5 +1,7 @@
 import { buildReport } from '../../domain/report/buildReport';
-import type { ReportSource } from '../../domain/report/reportSource';
+import { buildReportFinding } from '../../domain/report/buildReportFinding';
+import type { ReportFinding } from '../../domain/report/reportModel';
+import { getIncludedFindings, type ReportSource, type SourceFinding } from '../../domain/report/reportSource';
 import type { ServiceContext } from '../ServiceContext';
 import { prepareImages } from './prepareImages';
 import type { ReportWriter, WriteOptions } from './ReportWriter';
@@ -28,8 +30,13 @@ export async function writeReportFile(
   }
   const photoShare = PHOTO_PROGRESS_SHARES[photoQuality];
   const images = await prepareImages(context, source, task.createSubtask(0, photoShare));
-  const report = buildReport(source, { locale: context.getLocale(), images });
-  await task.checkpoint(photoShare);
+  const options = { locale: context.getLocale(), images };
+  const findings = new Map<SourceFinding, ReportFinding>();
+  for (const finding of getIncludedFindings(source)) {
+    await task.checkpoint(photoShare);
+    findings.set(finding, buildReportFinding(finding, source, options));
+  }
+  const report = buildReport(source, findings, options);
   const writeReport = await loadWriter(format);
   await writeReport(context, report, { outputPath, task: task.createSubtask(photoShare, 1) });
   return report.warnings;

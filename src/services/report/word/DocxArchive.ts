@@ -5,7 +5,7 @@
  * So docx packs only small batches of the body, in which each image's data is its path. This module streams
  * the batches into one `word/document.xml`, then stores the real files uncompressed, one at a time.
  */
-import { strFromU8, strToU8, unzipSync, Zip, ZipDeflate } from 'fflate';
+import { strFromU8, strToU8, unzipSync, Zip, ZipDeflate, ZipPassThrough, type ZipInputFile } from 'fflate';
 
 import type { FileStore } from '../../../platform/FileStore';
 import { createBufferedFile } from '../BufferedFile';
@@ -24,6 +24,27 @@ const IMAGE_RELATIONSHIP = /<Relationship Id="(\w+)"[^>]* Target="(media\/[^"]+)
 /** User text cannot match, because its `<` is escaped. */
 const DRAWING = /<wp:docPr id="\d+"(.*?)<a:blip r:embed="(\w+)"/gs;
 
+const DEFLATE_METHOD = 8;
+const MAX_BLOCK_LENGTH = 0xffff;
+
+/**
+ * Holds one chunk in deflate's uncompressed blocks (RFC 1951, 3.2.4). Some readers refuse a streamed entry
+ * without that framing, and fflate's level 0 would copy each photo one byte at a time.
+ */
+class StoredEntry extends ZipPassThrough {
+  override compression = DEFLATE_METHOD;
+
+  protected override process(chunk: Uint8Array<ArrayBuffer>): void {
+    for (let start = 0, isLast = false; !isLast; start += MAX_BLOCK_LENGTH) {
+      const block = chunk.subarray(start, start + MAX_BLOCK_LENGTH);
+      const { length } = block;
+      isLast = start + length === chunk.length;
+      this.ondata(null, Uint8Array.of(Number(isLast), length, length >> 8, ~length, ~length >> 8), false);
+      this.ondata(null, block, isLast);
+    }
+  }
+}
+
 export function createImagePlaceholder(filePath: string): Uint8Array {
   return strToU8(filePath);
 }
@@ -41,12 +62,12 @@ export function createDocxArchive(fileStore: FileStore, outputPath: string): Doc
   const imagePaths: string[] = [];
   let first: { documentEntry: ZipDeflate; documentEnd: string; relationships: string } | undefined;
 
-  // Level 0 stores the bytes in deflate's framing. Some readers refuse a streamed entry that has none.
-  function addEntry(name: string, level: 0 | 6): ZipDeflate {
-    const entry = new ZipDeflate(name, { level });
+  function addEntry<Entry extends ZipInputFile>(entry: Entry): Entry {
     zip.add(entry);
     return entry;
   }
+
+  const addXmlEntry = (name: string): ZipDeflate => addEntry(new ZipDeflate(name, { level: 1 }));
 
   return {
     async appendBatch(packedDocument) {
@@ -72,10 +93,10 @@ export function createDocxArchive(fileStore: FileStore, outputPath: string): Doc
         for (const [name, bytes] of Object.entries(entries)) {
           const isRewritten =
             name === DOCUMENT_PATH || name === RELATIONSHIPS_PATH || name.startsWith('word/media/');
-          if (!isRewritten) addEntry(name, 6).push(bytes, true);
+          if (!isRewritten) addXmlEntry(name).push(bytes, true);
         }
         first = {
-          documentEntry: addEntry(DOCUMENT_PATH, 6),
+          documentEntry: addXmlEntry(DOCUMENT_PATH),
           documentEnd: xml.slice(bodyEnd),
           relationships: relationships.replace(IMAGE_RELATIONSHIP, ''),
         };
@@ -94,10 +115,10 @@ export function createDocxArchive(fileStore: FileStore, outputPath: string): Doc
         '</Relationships>',
         `${imageRelationships.join('')}</Relationships>`,
       );
-      addEntry(RELATIONSHIPS_PATH, 6).push(strToU8(relationships), true);
+      addXmlEntry(RELATIONSHIPS_PATH).push(strToU8(relationships), true);
       for (const [index, filePath] of imagePaths.entries()) {
         await task.checkpoint(index / imagePaths.length);
-        addEntry(`word/${getMediaName(filePath, index + 1)}`, 0).push(
+        addEntry(new StoredEntry(`word/${getMediaName(filePath, index + 1)}`)).push(
           await fileStore.readBytes(filePath),
           true,
         );
