@@ -16,10 +16,11 @@ export const ALL_TABLE_NAMES = Object.values(schema).flatMap((value) =>
 type CommitListener = (writtenTables: ReadonlySet<string>) => void;
 
 /** The handle that query functions take. It is valid only inside `Database.read` or `Database.write`. */
-export type Connection = SqliteRemoteDatabase & {
-  /** Returns a number that changes whenever the content of `tableName` may have changed. */
-  getTableVersion(tableName: TableName): number;
-};
+export type Connection = SqliteRemoteDatabase &
+  Pick<SqlExecutor, 'executeStatement'> & {
+    /** Returns a number that changes whenever the content of `tableName` may have changed. */
+    getTableVersion(tableName: TableName): number;
+  };
 
 /** Callbacks run one at a time, so calling `read` or `write` from inside one deadlocks. */
 export interface Database {
@@ -52,21 +53,25 @@ function createDatabase(executor: SqlExecutor): Database {
     tableVersions.set(tableName, getTableVersion(tableName) + 1);
   }
 
+  function executeStatement(sql: string, parameters: SqlValue[]): Promise<SqlValue[][]> {
+    const tableName = WRITTEN_TABLE_PATTERN.exec(sql)?.[1];
+    if (tableName !== undefined) {
+      writtenTables.add(tableName);
+      incrementTableVersion(tableName);
+    }
+    return executor.executeStatement(sql, parameters);
+  }
+
   const queryBuilder = drizzle(
     async (sql, parameters, method) => {
-      const tableName = WRITTEN_TABLE_PATTERN.exec(sql)?.[1];
-      if (tableName !== undefined) {
-        writtenTables.add(tableName);
-        incrementTableVersion(tableName);
-      }
-      const rows = await executor.executeStatement(sql, parameters as SqlValue[]);
+      const rows = await executeStatement(sql, parameters as SqlValue[]);
       return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
     },
     // The proxy driver reads `casing` only from its third parameter.
     undefined,
     { casing: 'snake_case' },
   );
-  const connection: Connection = Object.assign(queryBuilder, { getTableVersion });
+  const connection: Connection = Object.assign(queryBuilder, { executeStatement, getTableVersion });
 
   async function runMutation<Result>(mutation: (connection: Connection) => Promise<Result>): Promise<Result> {
     writtenTables.clear();
@@ -102,6 +107,8 @@ export async function openDatabase(executor: SqlExecutor): Promise<Database> {
     await executor.executeStatement('pragma journal_mode = wal', []);
     // In WAL mode only `full` makes a commit survive a flat battery.
     await executor.executeStatement('pragma synchronous = full', []);
+    // 16 MB holds the findings table at 10,000 rows, which search reads whole.
+    await executor.executeStatement('pragma cache_size = -16000', []);
     // A migration that rebuilds a table drops it, which foreign keys would forbid.
     await executor.executeStatement('pragma foreign_keys = off', []);
     await migrateDatabase(executor);

@@ -1,7 +1,6 @@
 import { sql } from 'drizzle-orm';
-import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { Draft, PinnedFields } from '../domain/draft';
 import {
   LIST_KINDS,
   PRIORITIES,
@@ -13,8 +12,8 @@ import {
   type ReportSection,
   type Shape,
 } from '../domain/records';
-import { PURGE_KINDS } from '../domain/retention';
 
+export * from './localSchema';
 export * from './syncSchema';
 
 const syncedColumns = {
@@ -93,8 +92,9 @@ export const findings = sqliteTable(
   },
   (table) => [
     index('findings_visit_number').on(table.visitId, table.sequenceNumber),
+    index('findings_visit_counts').on(table.visitId, table.deletedAt, table.statusId, table.priority),
     index('findings_captured_at').on(table.capturedAt),
-    index('findings_inbox').on(table.needsReview, table.deletedAt, table.capturedAt),
+    index('findings_inbox').on(table.needsReview, table.deletedAt, table.visitId, table.sequenceNumber),
     index('findings_transcript_state').on(table.transcriptState),
     index('findings_due_at')
       .on(table.dueAt)
@@ -141,7 +141,7 @@ export const photos = sqliteTable(
     createdAt: integer().notNull(),
   },
   (table) => [
-    index('photos_finding').on(table.findingId, table.deletedAt),
+    index('photos_finding').on(table.findingId, table.deletedAt, table.reinspectionResultId),
     index('photos_file_path').on(table.filePath),
   ],
 );
@@ -193,61 +193,3 @@ export const reportProfiles = sqliteTable('report_profiles', {
   logo: text({ mode: 'json' }).$type<ImageFile>(),
   signature: text({ mode: 'json' }).$type<ImageFile>(),
 });
-
-/** The primary key of the one row in `settings` and in `drafts`. */
-export const SINGLETON_ID = 1;
-
-export const settings = sqliteTable('settings', {
-  id: integer().primaryKey(),
-  deviceId: text().notNull(),
-  isOnboarded: integer({ mode: 'boolean' }).notNull().default(false),
-  appLockOn: integer({ mode: 'boolean' }).notNull().default(false),
-  syncOn: integer({ mode: 'boolean' }).notNull().default(false),
-  dailyReviewTime: text().notNull().default('17:00'),
-  captureCount: integer().notNull().default(0),
-  hasUnseenLapse: integer({ mode: 'boolean' }).notNull().default(false),
-  lastBackupAt: integer(),
-  lastMediaScanAt: integer(),
-  activeVisitId: text(),
-  activeVisitUsedAt: integer(),
-  pinnedFields: text({ mode: 'json' }).$type<PinnedFields>(),
-});
-
-export const drafts = sqliteTable('drafts', {
-  id: integer().primaryKey(),
-  content: text({ mode: 'json' }).$type<Draft>().notNull(),
-});
-
-/** Local: the report files that this phone has made. */
-export const savedReports = sqliteTable('saved_reports', {
-  id: text().primaryKey(),
-  title: text().notNull(),
-  description: text(),
-  format: text({ enum: REPORT_FORMATS }).notNull(),
-  filePath: text().notNull(),
-  byteCount: integer().notNull(),
-  findingCount: integer().notNull(),
-  createdAt: integer().notNull(),
-});
-
-/** Local: one row for each thumbnail and report copy on disk, with what they were rendered from. */
-export const derivedImages = sqliteTable(
-  'derived_images',
-  {
-    key: text().primaryKey(),
-    filePath: text().notNull(),
-    shapes: text({ mode: 'json' }).$type<Shape[]>().notNull(),
-  },
-  (table) => [index('derived_images_file_path').on(table.filePath)],
-);
-
-/** Local: what the purge job will remove after its grace period. For a file, `id` is its path. */
-export const purgeMarks = sqliteTable(
-  'purge_marks',
-  {
-    kind: text({ enum: PURGE_KINDS }).notNull(),
-    id: text().notNull(),
-    markedAt: integer().notNull(),
-  },
-  (table) => [primaryKey({ columns: [table.kind, table.id] })],
-);

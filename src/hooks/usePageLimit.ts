@@ -1,9 +1,6 @@
 import { useState } from 'react';
 
-/** Rows in a list's first page: three screens' worth on a phone. */
-export const FIRST_PAGE_SIZE = 24;
-
-const NEXT_PAGE_SIZE = 100;
+import { FIRST_PAGE_SIZE, NEXT_PAGE_SIZE } from '../constants/paging';
 
 interface PageLimit {
   limit: number;

@@ -3,6 +3,7 @@ import { desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { FindingSummary } from '../../domain/findingSummary';
 import type { Connection } from '../Database';
 import { findings, visits } from '../schema';
+import { IS_LIVE_FINDING } from './findingConditions';
 import { getFindingSummaries } from './findingSummaries';
 
 export const IS_IN_INBOX: SQL = eq(findings.needsReview, true);
@@ -11,8 +12,13 @@ const VISIT_START_TIME = sql`(select ${visits.startedAt} from ${visits} where ${
 
 /** Returns the first `limit` findings of the Inbox: the newest visit first, and each visit's by number. */
 export function getInboxFindings(connection: Connection, limit: number): Promise<FindingSummary[]> {
+  // `cross join` makes SQLite walk the visits in order and stop at `limit`, instead of sorting the whole Inbox.
+  const firstRowIds = sql`
+    select ${findings}.rowid from ${visits} cross join ${findings} on ${findings.visitId} = ${visits.id}
+    where ${IS_IN_INBOX} and ${IS_LIVE_FINDING}
+    order by ${visits.startedAt} desc, ${visits.id}, ${findings.sequenceNumber} limit ${limit}`;
   return getFindingSummaries(connection, {
-    where: IS_IN_INBOX,
+    where: sql`${findings}.rowid in (${firstRowIds})`,
     orderBy: [desc(VISIT_START_TIME), findings.visitId, findings.sequenceNumber],
     limit,
   });

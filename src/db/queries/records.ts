@@ -1,13 +1,14 @@
 /** Reads and writes that are the same for every synced entity. */
-import { getTableColumns, sql, type SQL } from 'drizzle-orm';
-import { toSnakeCase } from 'drizzle-orm/casing';
+import { sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
-import type { Entity, RecordsByEntity } from '../../domain/records';
+import { ENTITIES, type Entity, type RecordsByEntity } from '../../domain/records';
 import { createSearchText } from '../../domain/search';
 import { getUpdatedAtLowerBound, type WriteOrigin } from '../../domain/updatedAt';
+import type { SqlValue } from '../../platform/SqlExecutor';
 import { isOneOf } from '../conditions';
 import type { Connection } from '../Database';
+import { createRowCodec, type RowCodec } from '../rowCodec';
 import * as schema from '../schema';
 
 export const TABLES_BY_ENTITY = {
@@ -30,15 +31,12 @@ export type StoredRecord<Name extends Entity> = RecordsByEntity[Name] & Partial<
 /** A finding's `text` and `transcript` change only through `updateFinding`, which keeps `searchText` right. */
 export type RecordChanges<Name extends Entity> = Partial<Omit<Row<Name>, 'id' | 'updatedAt'>>;
 
-const LOCAL_COLUMN_NAMES = ['trashedAt', 'searchText', 'isLocal'];
-
 /** Keeps a statement's bound parameters well under SQLite's limit of 32,766. */
 const INSERT_BATCH_SIZE = 200;
 
-function getRecordColumns(entity: Entity): Record<string, SQLiteColumn> {
-  const columns = Object.entries(getTableColumns(TABLES_BY_ENTITY[entity]));
-  return Object.fromEntries(columns.filter(([name]) => !LOCAL_COLUMN_NAMES.includes(name)));
-}
+const ROW_CODECS = Object.fromEntries(
+  ENTITIES.map((entity) => [entity, createRowCodec(TABLES_BY_ENTITY[entity])]),
+) as Record<Entity, RowCodec>;
 
 interface RecordQuery {
   where?: SQL | undefined;
@@ -52,14 +50,12 @@ export async function selectRecords<Name extends Entity>(
   entity: Name,
   { where, orderBy = [], limit = -1 }: RecordQuery = {},
 ): Promise<RecordsByEntity[Name][]> {
-  const table: SQLiteTable = TABLES_BY_ENTITY[entity];
-  const rows: unknown[] = await connection
-    .select(getRecordColumns(entity))
-    .from(table)
-    .where(where)
-    .orderBy(...orderBy)
-    .limit(limit);
-  return rows as RecordsByEntity[Name][];
+  const { selectList, decodeRow } = ROW_CODECS[entity];
+  const query = sql`select ${sql.raw(selectList)} from ${TABLES_BY_ENTITY[entity]}`;
+  if (where !== undefined) query.append(sql` where ${where}`);
+  if (orderBy.length > 0) query.append(sql` order by ${sql.join(orderBy, sql`, `)}`);
+  const rows = await connection.values<SqlValue[]>(query.append(sql` limit ${limit}`));
+  return rows.map(decodeRow) as RecordsByEntity[Name][];
 }
 
 /** Returns the records with these `ids`, deleted ones included, in no particular order. */
@@ -91,17 +87,11 @@ export async function putRecords<Name extends Entity>(
   entity: Name,
   records: readonly StoredRecord<Name>[],
 ): Promise<void> {
-  const table = TABLES_BY_ENTITY[entity];
-  const rows = records.map(addDerivedColumns);
-  const replacedNames = Object.keys(getTableColumns(table)).filter((name) => name !== 'id');
-  const set = Object.fromEntries(
-    replacedNames.map((name) => [name, sql.raw(`excluded."${toSnakeCase(name)}"`)]),
-  );
-  for (let start = 0; start < rows.length; start += INSERT_BATCH_SIZE) {
-    await connection
-      .insert(table as SQLiteTable)
-      .values(rows.slice(start, start + INSERT_BATCH_SIZE))
-      .onConflictDoUpdate({ target: table.id, set });
+  const { getUpsertSql, encodeRow } = ROW_CODECS[entity];
+  for (let start = 0; start < records.length; start += INSERT_BATCH_SIZE) {
+    const batch = records.slice(start, start + INSERT_BATCH_SIZE);
+    const parameters = batch.flatMap((record) => encodeRow(addDerivedColumns(record)));
+    await connection.executeStatement(getUpsertSql(batch.length), parameters);
   }
 }
 
