@@ -13,8 +13,9 @@ export interface PdfImage {
   png: Buffer;
 }
 
+/** unpdf is pinned to 1.3: on Node 20 its later pdf.js drops drawing operations without an error. */
 async function openPdf(path: string): ReturnType<typeof getDocumentProxy> {
-  return getDocumentProxy(new Uint8Array(await readFile(path)), { verbosity: 0 });
+  return getDocumentProxy(new Uint8Array(await readFile(path)), { verbosity: 0, stopAtErrors: true });
 }
 
 /** Returns each page's text as pdf.js reads it, with every run of white space as one space. */
