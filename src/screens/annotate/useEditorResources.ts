@@ -30,7 +30,10 @@ function loadResources(context: ServiceContext, photo: AnnotatedPhoto): Promise<
   }));
 }
 
-/** Loads the photo without its markup. It is not a query, because the image must be disposed on unmount. */
+/**
+ * Loads the photo without its markup. The image is left to the garbage collector, because Skia's canvas can
+ * still draw it after unmounting. It is not a query, whose cache would keep it alive.
+ */
 export function useEditorResources(photo: AnnotatedPhoto): ResourceState {
   const context = useServiceContext();
   const [state, setState] = useState<ResourceState>({});
@@ -38,19 +41,17 @@ export function useEditorResources(photo: AnnotatedPhoto): ResourceState {
 
   useEffect(() => {
     let isMounted = true;
-    const loading = loadResources(context, photo).then(
-      (resources): ResourceState => ({ resources }),
-      (error: unknown): ResourceState => {
+    loadResources(context, photo).then(
+      (resources) => {
+        if (isMounted) setState({ resources });
+      },
+      (error: unknown) => {
         if (!(error instanceof AppError)) context.logError(error);
-        return { error };
+        if (isMounted) setState({ error });
       },
     );
-    void loading.then((result) => {
-      if (isMounted) setState(result);
-    });
     return () => {
       isMounted = false;
-      void loading.then(({ resources }) => resources?.image.dispose());
     };
   }, [context, photo, attemptCount]);
 
