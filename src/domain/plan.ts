@@ -13,17 +13,21 @@ export type PlanFeature =
 
 export interface Plan {
   isPro: boolean;
+  /** The user may be a subscriber although `isPro` is false. */
+  isCacheUnreadable: boolean;
   captureCount: number;
 }
 
 /**
- * | isPro | feature   | captureCount | allowed |
- * |-------|-----------|--------------|---------|
- * | true  | any       | any          | true    |
- * | false | `capture` | below 30     | true    |
- * | false | `capture` | 30 or more   | false   |
- * | false | any other | any          | false   |
+ * | isPro | feature   | isCacheUnreadable | captureCount | allowed |
+ * |-------|-----------|-------------------|--------------|---------|
+ * | true  | any       | any               | any          | true    |
+ * | false | `capture` | true              | any          | true    |
+ * | false | `capture` | false             | below 30     | true    |
+ * | false | `capture` | false             | 30 or more   | false   |
+ * | false | any other | any               | any          | false   |
  */
 export function isFeatureAllowed(plan: Plan, feature: PlanFeature): boolean {
-  return plan.isPro || (feature === 'capture' && plan.captureCount < LIMITS.freeCaptures);
+  if (plan.isPro) return true;
+  return feature === 'capture' && (plan.isCacheUnreadable || plan.captureCount < LIMITS.freeCaptures);
 }

@@ -3,13 +3,13 @@ import { getSettings } from '../../db/queries/settings';
 import { AppError } from '../../domain/errors';
 import { isFeatureAllowed, type Plan, type PlanFeature } from '../../domain/plan';
 import type { ServiceContext } from '../ServiceContext';
-import { getCachedEntitlement } from './entitlementCache';
+import { getCacheStatus } from './entitlementCache';
 
 /** Reads the cached entitlement and never asks the store. */
 export async function getPlan(context: ServiceContext, connection: Connection): Promise<Plan> {
-  const entitlement = await getCachedEntitlement(context);
+  const cacheStatus = await getCacheStatus(context);
   const { captureCount } = await getSettings(connection);
-  return { isPro: entitlement?.isPro ?? false, captureCount };
+  return { isPro: cacheStatus === 'pro', isCacheUnreadable: cacheStatus === 'unreadable', captureCount };
 }
 
 /** Throws an `AppError` with the code `planRequired` when `plan` does not allow `feature`. */

@@ -1,10 +1,9 @@
 import { hasErrorCode } from '../../domain/errors';
-import type { Entitlement } from '../../domain/plan';
 import type { StoreEntitlement } from '../../platform/Billing';
 import type { BackgroundJob } from '../background/BackgroundJob';
 import type { ServiceContext } from '../ServiceContext';
 import { changeSettings } from '../settings/changeSettings';
-import { getCachedEntitlement, setCachedEntitlement } from './entitlementCache';
+import { getCacheStatus, setCachedEntitlement, type CacheStatus } from './entitlementCache';
 
 export type PurchaseOutcome = 'purchased' | 'restored' | 'cancelled' | 'pending' | 'nothingToRestore';
 
@@ -12,27 +11,31 @@ export type PurchaseOutcome = 'purchased' | 'restored' | 'cancelled' | 'pending'
 async function recordAnswer(
   context: ServiceContext,
   answer: StoreEntitlement,
-  isOutdated: (cached: Entitlement | null) => boolean = () => false,
+  isOutdated: (cacheStatus: CacheStatus) => boolean = () => false,
 ): Promise<void> {
   // The database's mutex serializes concurrent answers.
-  const hasPlanChanged = await context.database.read(async () => {
-    const cached = await getCachedEntitlement(context);
-    if (isOutdated(cached)) return false;
+  const replacedStatus = await context.database.read(async () => {
+    const cacheStatus = await getCacheStatus(context);
+    if (isOutdated(cacheStatus)) return null;
     await setCachedEntitlement(context, { ...answer, checkedAt: context.clock.getTime() });
-    return answer.isPro !== (cached?.isPro ?? false);
+    return cacheStatus;
   });
-  // This write also notifies the queries and jobs that follow the settings. Its failure must not fail a purchase.
-  if (hasPlanChanged)
-    await changeSettings(context, { hasUnseenLapse: !answer.isPro }).catch(context.logError);
+  if (replacedStatus === null) return;
+
+  const wasPro = replacedStatus === 'pro';
+  if (wasPro !== answer.isPro || replacedStatus === 'unreadable') {
+    // This write also notifies the queries and jobs that follow the settings. Its failure must not fail a purchase.
+    await changeSettings(context, { hasUnseenLapse: wasPro }).catch(context.logError);
+  }
 }
 
 /** Asks the store. When it is unavailable, the cached entitlement continues to apply, however old. */
 export async function refreshEntitlement(context: ServiceContext): Promise<void> {
-  const previous = await getCachedEntitlement(context);
+  const initialStatus = await getCacheStatus(context);
   try {
     const answer = await context.billing.getEntitlement();
-    // A slow answer must not undo a purchase that completed while it was on its way.
-    await recordAnswer(context, answer, (cached) => cached?.isPro === true && previous?.isPro !== true);
+    // A slow answer must not undo a purchase that completed while the request was pending.
+    await recordAnswer(context, answer, (cacheStatus) => cacheStatus === 'pro' && initialStatus !== 'pro');
   } catch (error) {
     if (!hasErrorCode(error, 'unavailable')) throw error;
   }
