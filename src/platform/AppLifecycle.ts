@@ -1,7 +1,7 @@
 export type LifecycleState = 'active' | 'inactive' | 'background';
 
 export interface AppLifecycle {
-  getState(): LifecycleState;
+  getState: () => LifecycleState;
   /** Returns the function that removes `listener`. */
-  subscribe(listener: (state: LifecycleState) => void): () => void;
+  subscribe: (listener: (state: LifecycleState) => void) => () => void;
 }

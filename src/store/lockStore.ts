@@ -17,8 +17,7 @@ export function createLockStore(): StoreApi<LockState> {
     isLocked: true,
     backgroundedAt: null,
     enterBackground(now) {
-      // Android's passcode prompt backgrounds the locked app; timing that would lock it again.
-      if (!get().isLocked) set({ backgroundedAt: get().backgroundedAt ?? now });
+      set({ backgroundedAt: get().backgroundedAt ?? now });
     },
     enterForeground(now) {
       const { backgroundedAt } = get();

@@ -1,5 +1,5 @@
 import LockOpen from 'lucide-react-native/icons/lock-open';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/ui/AppText';
@@ -9,6 +9,7 @@ import { ScrollBody } from '../../components/ui/ScrollBody';
 import { useBackButton } from '../../components/ui/useBackButton';
 import { WrenMark } from '../../components/ui/WrenMark';
 import { spacing } from '../../constants/theme';
+import { useServiceContext } from '../../hooks/useServiceContext';
 import { useServiceMutation } from '../../hooks/useServiceMutation';
 import { useStores } from '../../hooks/useStores';
 import { useToast } from '../../hooks/useToast';
@@ -22,7 +23,9 @@ const TURNED_OFF_MESSAGES = {
 export function LockScreen(): ReactElement {
   const { unlock } = useStores().lock.getState();
   const { showToast } = useToast();
-  const { mutate, data, isError, isPending } = useServiceMutation(unlockApp, {
+  const { appLifecycle } = useServiceContext();
+  const isActive = useSyncExternalStore(appLifecycle.subscribe, appLifecycle.getState) === 'active';
+  const { mutate, data, isError, isIdle, isPending } = useServiceMutation(unlockApp, {
     onSuccess(outcome) {
       if (outcome === 'refused') return;
       unlock();
@@ -32,9 +35,10 @@ export function LockScreen(): ReactElement {
     handleError: () => true,
   });
 
+  // Prompts once, in the foreground. In the background iOS fails the prompt, and Android never settles it.
   useEffect(() => {
-    mutate();
-  }, [mutate]);
+    if (isActive && isIdle) mutate();
+  }, [isActive, isIdle, mutate]);
   // Otherwise the back button would reach the hidden navigator.
   useBackButton(() => BackHandler.exitApp());
 

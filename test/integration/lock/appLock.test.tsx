@@ -35,7 +35,7 @@ async function unlockApp(context: TestContext): Promise<void> {
   await screen.findByText(REFUSAL);
   context.appLock.setAuthenticationSucceeds(true);
   fireEvent.press(screen.getByRole('button', { name: 'Unlock' }));
-  await waitFor(() => expect(screen.queryByText(LOCK_TITLE)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(LOCK_TITLE)).not.toBeOnTheScreen());
 }
 
 async function expectLocked(): Promise<void> {
@@ -142,4 +142,33 @@ test('removing the passcode does not lock the user out', async () => {
 
   expect(await screen.findByText('App Lock is off because this phone has no passcode.')).toBeVisible();
   expect(screen.getByRole('tab', { name: 'Settings' })).toBeVisible();
+});
+
+test('lock bypass: a prompt that succeeds after the app was left still starts the timeout', async () => {
+  const context = await createLockedContext();
+  const authenticateUser = jest.spyOn(context.appLock, 'authenticateUser').mockResolvedValue(false);
+  await renderApp({ context });
+  await screen.findByText(REFUSAL);
+  authenticateUser.mockImplementationOnce(() => {
+    context.appLifecycle.setState('background');
+    return Promise.resolve(true);
+  });
+  fireEvent.press(screen.getByRole('button', { name: 'Unlock' }));
+  await waitFor(() => expect(screen.queryByText(LOCK_TITLE)).not.toBeOnTheScreen());
+
+  context.clock.advanceTime(120_000);
+  act(() => context.appLifecycle.setState('active'));
+
+  await expectLocked();
+});
+
+test('a launch in the background prompts only once the app is active', async () => {
+  const context = await createLockedContext();
+  context.appLifecycle.setState('background');
+  await renderApp({ context });
+  expect(context.appLock.promptMessages).toEqual([]);
+
+  act(() => context.appLifecycle.setState('active'));
+
+  expect(await screen.findByRole('tab', { name: 'Settings' })).toBeVisible();
 });
