@@ -9,6 +9,7 @@ import { useSettings } from '../hooks/useSettings';
 import { AboutScreen } from '../screens/about/AboutScreen';
 import { LicensesScreen } from '../screens/about/LicensesScreen';
 import { PrivacyScreen } from '../screens/about/PrivacyScreen';
+import { TermsScreen } from '../screens/about/TermsScreen';
 import { AnnotateScreen } from '../screens/annotate/AnnotateScreen';
 import { ExportBackupScreen } from '../screens/backup/ExportBackupScreen';
 import { RestoreBackupScreen } from '../screens/backup/RestoreBackupScreen';
@@ -83,6 +84,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Paywall" component={PaywallScreen} />
             <Stack.Screen name="About" component={AboutScreen} />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />
+            <Stack.Screen name="Terms" component={TermsScreen} />
             <Stack.Screen name="Licenses" component={LicensesScreen} />
             <Stack.Screen name="Lists" component={ListsScreen} />
             <Stack.Screen name="ExportBackup" component={ExportBackupScreen} />

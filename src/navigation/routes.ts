@@ -35,6 +35,7 @@ export type RootStackParamList = {
   Sync: undefined;
   About: undefined;
   Privacy: undefined;
+  Terms: undefined;
   Licenses: undefined;
 };
 

@@ -1,3 +1,4 @@
+import FileText from 'lucide-react-native/icons/file-text';
 import Scale from 'lucide-react-native/icons/scale';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
@@ -32,6 +33,12 @@ export function AboutScreen({ navigation }: RootScreenProps<'About'>): ReactElem
             label="Privacy"
             description="No account, no tracking"
             onPress={() => navigation.navigate('Privacy')}
+          />
+          <Row
+            icon={FileText}
+            label="Terms of use"
+            description="Subscription and cancelling"
+            onPress={() => navigation.navigate('Terms')}
           />
           <Row
             icon={Scale}

@@ -13,17 +13,20 @@ import { Screen } from '../../components/ui/Screen';
 import { colors, radii, spacing } from '../../constants/theme';
 import { usePlan } from '../../hooks/usePlan';
 import type { RootScreenProps } from '../../navigation/routes';
-import { getPaywallText } from './paywallText';
+import { getPaywallText, RENEWAL_NOTICE } from './paywallText';
 import { ProFeatureList } from './ProFeatureList';
 import { PurchasePanel } from './PurchasePanel';
 
 /** On a shorter display the heading shrinks, so that the features show above the footer. */
 const MIN_FULL_HEIGHT = 700;
+/** With less height than this at the default text size, the footer would hide the features, so it scrolls with them. */
+const MIN_FIXED_FOOTER_HEIGHT = 540;
 
 export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>): ReactElement {
   const planQuery = usePlan();
   const { height, fontScale } = useWindowDimensions();
   const isCompact = height / fontScale < MIN_FULL_HEIGHT;
+  const isFooterFixed = height / fontScale >= MIN_FIXED_FOOTER_HEIGHT;
 
   // A slow purchase can finish after the user has left, and must not close another screen.
   function closePaywall(): void {
@@ -40,7 +43,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
     </Footer>
   );
   return (
-    <Screen tone="brand" footer={footer}>
+    <Screen tone="brand" footer={isFooterFixed && footer}>
       <QueryBoundary query={planQuery} isDark>
         {(plan) => {
           const { title, introduction } = getPaywallText(plan, route.params?.feature);
@@ -60,7 +63,11 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
               </View>
               <View style={styles.features}>
                 <ProFeatureList />
+                <AppText variant="caption" color="textSecondary">
+                  {RENEWAL_NOTICE}
+                </AppText>
               </View>
+              {!isFooterFixed && footer}
             </ScrollView>
           );
         }}
@@ -81,9 +88,9 @@ const styles = StyleSheet.create({
   },
   compactTitle: { marginEnd: spacing.xl },
   features: {
-    gap: 12,
+    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingVertical: 20,
+    paddingVertical: spacing.md,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.page,

@@ -7,12 +7,14 @@ import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { colors, radii, spacing } from '../../constants/theme';
 import { STORE_UNAVAILABLE_MESSAGE } from '../../domain/billingErrors';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useProduct } from '../../hooks/useProduct';
 import { useServiceMutation } from '../../hooks/useServiceMutation';
 import { useToast } from '../../hooks/useToast';
 import { purchasePro, restorePurchases } from '../../services/billing/subscription';
 
 export function PurchasePanel({ onSuccess }: { onSuccess: () => void }): ReactElement {
+  const navigation = useAppNavigation();
   const { showToast } = useToast();
   const product = useProduct();
   const request = useServiceMutation(
@@ -55,13 +57,22 @@ export function PurchasePanel({ onSuccess }: { onSuccess: () => void }): ReactEl
           />
         </>
       )}
-      <Button
-        label="Restore"
-        variant="ghost"
-        isLoading={pendingAction === 'restore'}
-        disabled={pendingAction === 'buy'}
-        onPress={() => request.mutate('restore')}
-      />
+      <View style={styles.links}>
+        <Button
+          label="Restore"
+          variant="ghost"
+          isLoading={pendingAction === 'restore'}
+          disabled={pendingAction === 'buy'}
+          onPress={() => request.mutate('restore')}
+        />
+        <Button
+          label="Terms"
+          accessibilityLabel="Terms of use"
+          variant="ghost"
+          onPress={() => navigation.navigate('Terms')}
+        />
+        <Button label="Privacy" variant="ghost" onPress={() => navigation.navigate('Privacy')} />
+      </View>
     </>
   );
 }
@@ -69,7 +80,7 @@ export function PurchasePanel({ onSuccess }: { onSuccess: () => void }): ReactEl
 function PlanOffer({ price }: { price: string | undefined }): ReactElement {
   return (
     <View style={styles.offer}>
-      <View style={styles.terms}>
+      <View style={styles.period}>
         <AppText variant="bodyBold">Yearly</AppText>
         <AppText variant="caption" color="textSecondary">
           Renews until you cancel
@@ -87,8 +98,9 @@ function PlanOffer({ price }: { price: string | undefined }): ReactElement {
 const styles = StyleSheet.create({
   offer: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     marginVertical: spacing.xs,
     paddingHorizontal: spacing.md,
     paddingVertical: 12,
@@ -96,5 +108,6 @@ const styles = StyleSheet.create({
     borderColor: colors.brand,
     borderRadius: radii.card,
   },
-  terms: { flex: 1 },
+  period: { flexGrow: 1, flexShrink: 1 },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around' },
 });

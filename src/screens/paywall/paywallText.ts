@@ -6,6 +6,10 @@ export interface PaywallText {
   introduction: string;
 }
 
+/** Both stores require the Paywall to state how a subscription renews and how to cancel it. */
+export const RENEWAL_NOTICE =
+  'Renews automatically each year unless you cancel in your app store 24 hours before.';
+
 const GENERAL_TEXT: PaywallText = {
   title: 'Do more with Snagwren Pro',
   introduction: 'Capture without counting, and send each client or contractor just what they need.',

@@ -111,3 +111,17 @@ test('the lapse notice appears once', async () => {
 
   expect(await screen.findByRole('tab', { name: 'Settings' })).toBeVisible();
 });
+
+test('the Paywall says how the subscription renews', async () => {
+  await openPaywall();
+
+  expect(screen.getByText(/^Renews automatically each year/)).toBeVisible();
+});
+
+test.each(['Terms of use', 'Privacy'])('the Paywall opens the page "%s"', async (name) => {
+  await openPaywall();
+
+  await pressButton(name);
+
+  expect(await screen.findByRole('heading', { name })).toBeVisible();
+});

@@ -81,6 +81,7 @@ export const SCREENSHOTS: ScreenshotEntry[] = [
   },
   { name: 'about', scenario: 'empty', runSteps: (page) => navigateTo(page, 'About') },
   { name: 'privacy', scenario: 'empty', runSteps: (page) => navigateTo(page, 'Privacy') },
+  { name: 'terms', scenario: 'empty', runSteps: (page) => navigateTo(page, 'Terms') },
   { name: 'licenses', scenario: 'empty', runSteps: (page) => navigateTo(page, 'Licenses') },
   {
     name: 'license-text',
