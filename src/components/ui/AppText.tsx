@@ -1,12 +1,24 @@
-import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { I18nManager, Text, type TextProps } from 'react-native';
 
 import { colors, sizes, typography, type ColorName } from '../../constants/theme';
+import { isRightToLeft } from '../../domain/textDirection';
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof typography;
   color?: ColorName;
   align?: 'center' | 'right';
+}
+
+/**
+ * Aligns right-to-left text to the right, and other text to the start of the layout. React Native
+ * does not align by script, and swaps `left` and `right` in a right-to-left layout.
+ */
+function getNaturalAlignment(children: ReactNode): 'left' | 'right' {
+  const text = Children.toArray(children)
+    .filter((child) => typeof child === 'string')
+    .join('');
+  return !I18nManager.isRTL && isRightToLeft(text) ? 'right' : 'left';
 }
 
 export function AppText({
@@ -16,11 +28,12 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
+  const textAlign = align ?? getNaturalAlignment(textProps.children);
   return (
     <Text
       maxFontSizeMultiplier={variant === 'display' ? sizes.maxDisplayFontScale : sizes.maxFontScale}
       {...textProps}
-      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      style={[typography[variant], { color: colors[color], textAlign }, style]}
     />
   );
 }

@@ -46,7 +46,5 @@ const styles = StyleSheet.create({
     fontFamily: fontFamilies.regular,
     fontSize: typography.body.fontSize,
     color: colors.text,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 });

@@ -30,7 +30,7 @@ interface RowLayoutProps extends RowContentProps {
   trailing?: ReactNode;
 }
 
-/** The layout that all rows share. The value moves below the label when both do not fit on a line. */
+/** The layout that all rows share. What does not fit beside the label wraps below it instead of shrinking. */
 export function RowLayout(props: RowLayoutProps): ReactElement {
   const { label, icon, description, value, valueTone = 'strong', isDestructive = false } = props;
   const content = (
@@ -42,19 +42,17 @@ export function RowLayout(props: RowLayoutProps): ReactElement {
           <AppText color={isDestructive ? 'critical' : 'text'} style={styles.label}>
             {label}
           </AppText>
-          <View style={styles.value}>
-            {props.accessory}
-            {value !== undefined && (
-              <AppText
-                variant={valueTone === 'strong' ? 'bodyMedium' : 'caption'}
-                color={valueTone === 'strong' ? 'text' : 'textSecondary'}
-                numberOfLines={2}
-                style={styles.shrinkable}
-              >
-                {value}
-              </AppText>
-            )}
-          </View>
+          {props.accessory}
+          {value !== undefined && (
+            <AppText
+              variant={valueTone === 'strong' ? 'bodyMedium' : 'caption'}
+              color={valueTone === 'strong' ? 'text' : 'textSecondary'}
+              numberOfLines={2}
+              style={styles.value}
+            >
+              {value}
+            </AppText>
+          )}
         </View>
         {description !== undefined && (
           <AppText variant="caption" color="textSecondary">
@@ -99,8 +97,13 @@ const styles = StyleSheet.create({
   sheetRow: { minHeight: sizes.sheetRow },
   pressed: { backgroundColor: colors.brandTint },
   texts: { flex: 1 },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
-  value: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: spacing.sm },
-  label: { flexShrink: 1, marginEnd: spacing.sm },
-  shrinkable: { flexShrink: 1 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  label: { flexGrow: 1, flexShrink: 1 },
+  value: { flexShrink: 1 },
 });
