@@ -17,6 +17,8 @@ export default defineConfig({
   use: {
     actionTimeout: 20_000,
     baseURL,
+    // An exit animation keeps a copy of a closed sheet in the page, which locators would match.
+    contextOptions: { reducedMotion: 'reduce' },
     launchOptions: getChromiumLaunchOptions(),
     locale: 'en-GB',
     screenshot: 'only-on-failure',

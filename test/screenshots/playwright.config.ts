@@ -5,5 +5,4 @@ import baseConfig from '../../playwright.config';
 export default defineConfig({
   ...baseConfig,
   testDir: __dirname,
-  use: { ...baseConfig.use, contextOptions: { reducedMotion: 'reduce' } },
 });

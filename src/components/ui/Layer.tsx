@@ -1,21 +1,23 @@
-import type { ReactElement, ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+
+import { LayerContext, type LayerState } from './layerContext';
 
 interface LayerProps {
   children: ReactNode;
-  /** `covered` is drawn but unreachable by touch and screen reader; `hidden` is not drawn either. */
-  state: 'active' | 'covered' | 'hidden';
+  state: LayerState;
 }
 
 /** Fills its parent. Its children stay mounted in every `state`, so they keep their own state. */
 export function Layer({ children, state }: LayerProps): ReactElement {
+  const outerState = use(LayerContext);
   return (
     <View
       collapsable={false}
       aria-hidden={state !== 'active'}
       style={[StyleSheet.absoluteFill, styles[state]]}
     >
-      {children}
+      <LayerContext value={outerState === 'active' ? state : outerState}>{children}</LayerContext>
     </View>
   );
 }

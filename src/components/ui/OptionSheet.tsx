@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { LucideIcon } from 'lucide-react-native';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { sizes, spacing } from '../../constants/theme';
@@ -53,11 +53,26 @@ export function OptionSheet<Value extends string | null>({
 }: OptionSheetProps<Value>): ReactElement {
   const { fontScale } = useWindowDimensions();
   const [searchText, setSearchText] = useState('');
+  const listRef = useRef<FlashListRef<SheetOption<Value>>>(null);
   const query = foldText(searchText);
-  const matches = options.filter((option) => foldText(option.label).includes(query));
+  const matches = query === '' ? options : options.filter((option) => foldText(option.label).includes(query));
   const isNewLabel = query !== '' && !matches.some((option) => foldText(option.label) === query);
   // The height follows all options, not the matches, so that the sheet holds still during a search.
   const listHeight = Math.max(options.length, 2) * (sizes.sheetRow + DESCRIPTION_HEIGHT) * fontScale;
+
+  // Unlike `initialScrollIndex`, this leaves the list in place when the option is already in view.
+  function scrollToSelection(): void {
+    const list = listRef.current;
+    const index = matches.findIndex((option) => selectedValues.includes(option.value));
+    if (list !== null && index > 0 && index >= list.computeVisibleIndices().endIndex) {
+      void list.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+    }
+  }
+
+  function changeSearchText(text: string): void {
+    setSearchText(text);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
 
   return (
     <Sheet title={title} onClose={onClose} footer={footer} layout="list">
@@ -65,7 +80,7 @@ export function OptionSheet<Value extends string | null>({
         <SearchField
           label={onCreate ? 'Search or add new' : 'Search'}
           value={searchText}
-          onChangeText={setSearchText}
+          onChangeText={changeSearchText}
           style={styles.search}
         />
       )}
@@ -79,7 +94,9 @@ export function OptionSheet<Value extends string | null>({
           />
         )}
         <FlashList
+          ref={listRef}
           data={matches}
+          onLoad={scrollToSelection}
           keyExtractor={(option) => String(option.value)}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}

@@ -1,10 +1,11 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement, ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, contentColumn } from '../../constants/theme';
 import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
+import { LayerContext } from './layerContext';
 
 const BACKGROUNDS = { light: colors.page, dark: colors.darkPage, brand: colors.brand };
 
@@ -21,10 +22,11 @@ interface ScreenProps {
 export function Screen({ children, tone = 'light', isFullBleed = false, footer }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isFocused = useIsScreenFocused();
+  const isHidden = use(LayerContext) === 'hidden';
   const safeArea = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
   return (
     <View style={[styles.fill, { backgroundColor: BACKGROUNDS[tone] }, !isFullBleed && safeArea]}>
-      {isFocused && <StatusBar style={tone === 'light' ? 'dark' : 'light'} />}
+      {isFocused && !isHidden && <StatusBar style={tone === 'light' ? 'dark' : 'light'} />}
       <View style={[styles.fill, !isFullBleed && contentColumn]}>{children}</View>
       {footer}
     </View>

@@ -1,9 +1,10 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState, type ReactElement } from 'react';
-import { BackHandler } from 'react-native';
+import { AccessibilityInfo, BackHandler } from 'react-native';
 
 import { ActionSheet } from './ActionSheet';
 import { Button } from './Button';
+import { Layer } from './Layer';
 import { Sheet } from './Sheet';
 import { SheetProvider } from './SheetProvider';
 import { TextField } from './TextField';
@@ -29,6 +30,16 @@ function Example(): ReactElement {
         </Sheet>
       )}
     </SheetProvider>
+  );
+}
+
+function renderHiddenSheet(): void {
+  render(
+    <Layer state="hidden">
+      <SheetProvider>
+        <ActionSheet title="Plot 14" actions={[]} onClose={jest.fn()} />
+      </SheetProvider>
+    </Layer>,
   );
 }
 
@@ -78,4 +89,18 @@ test('a field in a sheet shows the value that its owner holds', () => {
   fireEvent.changeText(screen.getByLabelText('Name'), 'Plot7');
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Plot');
+});
+
+test('a sheet that opens in a hidden layer is not announced', () => {
+  renderHiddenSheet();
+
+  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalledWith('Plot 14');
+});
+
+test('a sheet that opens in a hidden layer does not take the back button', () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener').mockClear();
+
+  renderHiddenSheet();
+
+  expect(addListener).not.toHaveBeenCalled();
 });

@@ -5,7 +5,6 @@ import { Keyboard } from 'react-native';
 import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
 import { omitKey, OverlayContext } from './overlayStore';
 import { SheetPanel, type SheetProps } from './SheetPanel';
-import { useBackButton } from './useBackButton';
 
 /**
  * A bottom sheet that is open for as long as it is mounted, and hidden while its screen is not focused.
@@ -17,8 +16,6 @@ export function Sheet(props: SheetProps): null {
   const route = use(NavigationRouteContext);
   const isScreenFocused = useIsScreenFocused();
   const id = useId();
-
-  useBackButton(props.onClose, isScreenFocused);
 
   useLayoutEffect(() => {
     Keyboard.dismiss();

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { use, useEffect, type ReactElement, type ReactNode } from 'react';
 import {
   AccessibilityInfo,
   Pressable,
@@ -9,12 +9,22 @@ import {
   View,
 } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  Easing,
+  SlideOutDown,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, contentColumn, radii, spacing } from '../../constants/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { LayerContext } from './layerContext';
+import { useBackButton } from './useBackButton';
+
+const EXIT_ANIMATION = SlideOutDown.duration(180);
 
 export interface SheetProps {
   title: string;
@@ -30,15 +40,18 @@ export interface SheetProps {
 export function SheetPanel({ title, onClose, children, footer, layout = 'form' }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const isLayerActive = use(LayerContext) === 'active';
   const offset = useSharedValue(height / 2);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
   useEffect(() => {
     offset.set(withTiming(0, { duration: 220, easing: Easing.out(Easing.cubic) }));
   }, [offset]);
+  // A title can hold the user's text, which must not be spoken while the app is locked.
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+    if (isLayerActive) AccessibilityInfo.announceForAccessibility(title);
+  }, [title, isLayerActive]);
+  useBackButton(onClose);
 
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.container}>
@@ -53,6 +66,7 @@ export function SheetPanel({ title, onClose, children, footer, layout = 'form' }
         role="dialog"
         aria-label={title}
         onAccessibilityEscape={onClose}
+        exiting={EXIT_ANIMATION}
         style={[styles.panel, { paddingBottom: insets.bottom }, slideStyle]}
       >
         <View style={styles.header}>
@@ -79,7 +93,8 @@ export function SheetPanel({ title, onClose, children, footer, layout = 'form' }
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1 },
+  // It stays mounted during the exit animation, and must not intercept touches then.
+  container: { flex: 1, pointerEvents: 'box-none' },
   scrim: { flexGrow: 1 },
   panel: {
     ...contentColumn,

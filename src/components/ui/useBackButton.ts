@@ -1,11 +1,14 @@
-import { useEffect, useEffectEvent } from 'react';
+import { use, useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** Takes over Android's back button while `isEnabled`. The handler enabled last has precedence. */
+import { LayerContext } from './layerContext';
+
+/** Takes over Android's back button while `isEnabled`, unless a sheet or App Lock covers the caller. */
 export function useBackButton(onBack: () => void, isEnabled = true): void {
+  const isLayerActive = use(LayerContext) === 'active';
   const handleBack = useEffectEvent(onBack);
   useEffect(() => {
-    if (!isEnabled || Platform.OS !== 'android') {
+    if (!isEnabled || !isLayerActive || Platform.OS !== 'android') {
       return;
     }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -13,5 +16,5 @@ export function useBackButton(onBack: () => void, isEnabled = true): void {
       return true;
     });
     return () => subscription.remove();
-  }, [isEnabled]);
+  }, [isEnabled, isLayerActive]);
 }
