@@ -4,7 +4,8 @@ import { dirname, join } from 'node:path';
 export interface LicenseEntry {
   name: string;
   license: string;
-  text: string;
+  /** Separate strings, because the bytecode stores a paragraph that many licences share only once. */
+  paragraphs: string[];
 }
 
 interface PackageManifest {
@@ -58,16 +59,15 @@ function findPackageDirectory(name: string, fromDirectory: string): string {
   return findPackageDirectory(name, dirname(fromDirectory));
 }
 
-/** Joins the package's licence files, with each paragraph on one line so that it wraps on a phone. */
-function readLicenseText(directory: string): string {
+/** Reads the package's licence files, with each paragraph on one line so that it wraps on a phone. */
+function readLicenseParagraphs(directory: string): string[] {
   return readdirSync(directory, { withFileTypes: true })
     .filter((entry) => entry.isFile() && LICENSE_FILE_PATTERN.test(entry.name))
     .map((entry) => entry.name)
     .sort()
     .flatMap((fileName) => readFileSync(join(directory, fileName), 'utf8').split(/\n\s*\n/))
     .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())
-    .join('\n\n')
-    .trim();
+    .filter((paragraph) => paragraph !== '');
 }
 
 /** Returns the licences of the production dependencies of the project at `rootDirectory`, by name. */
@@ -79,10 +79,11 @@ export function collectLicenses(rootDirectory: string): LicenseEntry[] {
       if (entries.has(name) || BUILD_TOOL_PATTERN.test(name)) continue;
       const directory = findPackageDirectory(name, fromDirectory);
       const { license = 'See the licence text', dependencies = {} } = readManifest(directory);
+      const paragraphs = readLicenseParagraphs(directory);
       entries.set(name, {
         name,
         license,
-        text: readLicenseText(directory) || `https://spdx.org/licenses/${license}.html`,
+        paragraphs: paragraphs.length > 0 ? paragraphs : [`https://spdx.org/licenses/${license}.html`],
       });
       addPackages(SHIPPED_DEPENDENCIES[name] ?? Object.keys(dependencies), directory);
     }

@@ -1,4 +1,5 @@
 import { act, render, screen, waitFor } from '@testing-library/react-native';
+import type { ComponentType, PropsWithChildren } from 'react';
 
 import { App } from '../../src/App';
 import { updateSettings } from '../../src/db/queries/settings';
@@ -14,18 +15,23 @@ interface RenderOptions {
   context?: TestContext;
   /** False leaves the settings as they are, so that a fresh install opens Onboarding. */
   isOnboarded?: boolean;
+  wrapper?: ComponentType<PropsWithChildren>;
 }
 
 /**
  * Mounts the real `App` with its navigator and background jobs. The app uses the returned context's own
  * database handle, so a write by the test refreshes the screens.
  */
-export async function renderApp({ context, isOnboarded = true }: RenderOptions = {}): Promise<TestContext> {
+export async function renderApp({
+  context,
+  isOnboarded = true,
+  wrapper,
+}: RenderOptions = {}): Promise<TestContext> {
   const appContext = context ?? (await createTestContext());
   if (isOnboarded)
     await appContext.database.write((connection) => updateSettings(connection, { isOnboarded }));
   jest.spyOn(serviceContextModule, 'createServiceContext').mockResolvedValueOnce(appContext);
-  const { unmount } = render(<App dependencies={appContext} />);
+  const { unmount } = render(<App dependencies={appContext} />, { wrapper });
   registerCleanup(unmount);
   await waitFor(() => {
     expect(navigationRef.isReady()).toBe(true);

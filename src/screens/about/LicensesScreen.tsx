@@ -28,7 +28,7 @@ export function LicensesScreen(): ReactElement {
       />
       {openEntry && (
         <Sheet title={openEntry.name} onClose={() => setOpenEntry(null)}>
-          <AppText variant="caption">{openEntry.text}</AppText>
+          <AppText variant="caption">{openEntry.paragraphs.join('\n\n')}</AppText>
         </Sheet>
       )}
     </Screen>
