@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FindingThumbnail } from '../../components/findings/FindingThumbnail';
@@ -43,6 +43,13 @@ export const InboxRow = memo(function InboxRow(props: InboxRowProps): ReactEleme
   const toggleFinding = (): void => onToggle(finding.id);
   const markReviewed = (): void => onMarkReviewed([finding.id], `#${finding.sequenceNumber}`);
 
+  // A mouse, unlike a finger, still presses the card when it is released after a swipe.
+  const isSwiping = useRef(false);
+  function handlePress(): void {
+    if (isSelecting) toggleFinding();
+    else if (!isSwiping.current) openFinding();
+  }
+
   const badgeRow = (
     <ReasonBadgeRow
       badges={badges}
@@ -55,6 +62,9 @@ export const InboxRow = memo(function InboxRow(props: InboxRowProps): ReactEleme
     <SwipeActions
       findingId={finding.id}
       isEnabled={!isSelecting}
+      onSwipingChange={(value) => {
+        isSwiping.current = value;
+      }}
       onMarkReviewed={markReviewed}
       onOpen={openFinding}
     >
@@ -63,7 +73,7 @@ export const InboxRow = memo(function InboxRow(props: InboxRowProps): ReactEleme
           label={[`#${finding.sequenceNumber} ${getFindingTitle(finding)}`, ...reasons].join(', ')}
           role={isSelecting ? 'checkbox' : 'button'}
           aria-checked={isSelected}
-          onPress={isSelecting ? toggleFinding : openFinding}
+          onPress={handlePress}
           onLongPress={toggleFinding}
           accessibilityActions={isSelecting ? [] : ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={({ nativeEvent }) =>

@@ -37,6 +37,8 @@ const renderOpenPanel = (): ReactElement => (
 interface SwipeActionsProps {
   findingId: string;
   isEnabled: boolean;
+  /** False is reported after the events of the release have been handled. */
+  onSwipingChange: (isSwiping: boolean) => void;
   onMarkReviewed: () => void;
   onOpen: () => void;
   children: ReactNode;
@@ -44,13 +46,23 @@ interface SwipeActionsProps {
 
 /** Releasing a swipe past half of its panel runs the action. */
 export function SwipeActions(props: SwipeActionsProps): ReactElement {
-  const { findingId, isEnabled, onMarkReviewed, onOpen, children } = props;
+  const { findingId, isEnabled, onSwipingChange, onMarkReviewed, onOpen, children } = props;
   const swipeable = useRef<SwipeableMethods>(null);
 
   // The list recycles this row for the next finding while it is still displaced.
   useEffect(() => {
     swipeable.current?.reset();
   }, [findingId]);
+
+  function endSwipe(): void {
+    setTimeout(() => onSwipingChange(false));
+  }
+
+  function handleRelease(direction: SwipeDirection): void {
+    endSwipe();
+    if (direction === SwipeDirection.RIGHT) onMarkReviewed();
+    else onOpen();
+  }
 
   return (
     <Swipeable
@@ -60,7 +72,9 @@ export function SwipeActions(props: SwipeActionsProps): ReactElement {
       overshootRight={false}
       renderLeftActions={renderReviewedPanel}
       renderRightActions={renderOpenPanel}
-      onSwipeableWillOpen={(direction) => (direction === SwipeDirection.RIGHT ? onMarkReviewed() : onOpen())}
+      onSwipeableOpenStartDrag={() => onSwipingChange(true)}
+      onSwipeableWillOpen={handleRelease}
+      onSwipeableWillClose={endSwipe}
       onSwipeableOpen={() => swipeable.current?.close()}
       containerStyle={styles.container}
     >
