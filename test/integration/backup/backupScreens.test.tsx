@@ -7,8 +7,9 @@ import { DEFAULT_TRANSCRIPT } from '../../../dev/standIns/transcriber';
 import { App } from '../../../src/App';
 import { getSettings } from '../../../src/db/queries/settings';
 import { deleteFinding } from '../../../src/services/findings/deleteFinding';
+import { editFindings } from '../../../src/services/findings/editFindings';
 import { changeSettings } from '../../../src/services/settings/changeSettings';
-import { exportBackupFile } from '../../support/backupFiles';
+import { exportBackupFile, restoreBackupFile } from '../../support/backupFiles';
 import { captureFinding } from '../../support/captureFinding';
 import { registerCleanup } from '../../support/cleanup';
 import { createTestContext, type TestContext } from '../../support/createTestContext';
@@ -102,6 +103,24 @@ test('a restore says that sync is off, and background work catches up', async ()
     expect((await readState(context)).records.finding).toMatchObject([{ transcript: DEFAULT_TRANSCRIPT }]);
     expect(await context.fileStore.listDirectory('derived')).not.toEqual([]);
   });
+});
+
+test('a restore schedules the reminders of the backup and cancels the replaced ones', async () => {
+  async function captureWithReminder(context: TestContext, text: string): Promise<void> {
+    const { id } = await captureFinding(context, { text });
+    await editFindings(context, [id], { reminderAt: context.clock.getTime() + millisecondsInDay });
+  }
+  const source = await createTestContext();
+  await captureWithReminder(source, 'Restored reminder');
+  const context = await renderApp();
+  await captureWithReminder(context, 'Replaced reminder');
+  const getScheduledText = (): string => JSON.stringify(context.notifications.getState().scheduled);
+  await waitFor(() => expect(getScheduledText()).toContain('Replaced reminder'));
+
+  await restoreBackupFile(context, await exportBackupFile(source));
+
+  await waitFor(() => expect(getScheduledText()).toContain('Restored reminder'));
+  expect(getScheduledText()).not.toContain('Replaced reminder');
 });
 
 describe('Recently deleted', () => {

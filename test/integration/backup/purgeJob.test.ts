@@ -1,10 +1,8 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { getFindingPhotos } from '../../../src/db/queries/photos';
-import { getTrashItems } from '../../../src/db/queries/trash';
 import { type Finding } from '../../../src/domain/records';
 import { getRemainingDays } from '../../../src/domain/retention';
-import type { TrashItem } from '../../../src/domain/trashItem';
 import { addDraftPhoto } from '../../../src/services/capture/editDraft';
 import { deleteFinding } from '../../../src/services/findings/deleteFinding';
 import { removePhoto } from '../../../src/services/findings/removePhoto';
@@ -12,8 +10,9 @@ import { listMediaFiles } from '../../../src/services/media/listMediaFiles';
 import { createPurgeJob } from '../../../src/services/trash/purgeJob';
 import { restoreFromTrash } from '../../../src/services/trash/restoreFromTrash';
 import { SILENT_TASK } from '../../support/backupFiles';
-import { captureFinding, fillDraft } from '../../support/captureFinding';
+import { fillDraft } from '../../support/captureFinding';
 import { createTestContext, type TestContext } from '../../support/createTestContext';
+import { captureFindingWithMedia, readTrashItems } from './support/trash';
 
 const ORPHAN_PATH = 'media/photos/orphan.jpg';
 
@@ -22,18 +21,9 @@ let finding: Finding;
 
 beforeEach(async () => {
   context = await createTestContext();
-  const shapes = [
-    { type: 'label' as const, points: [0.5, 0.5], color: '#FFFFFF', strokeWidth: 0.01, text: 'Leak' },
-  ];
-  finding = await captureFinding(context, {
-    text: 'Gutter leaking',
-    photos: [{ shapes }, {}],
-    voiceNoteSeconds: 3,
-  });
+  finding = await captureFindingWithMedia(context);
 });
 
-const listItems = (): Promise<TrashItem[]> =>
-  context.database.read((connection) => getTrashItems(connection, 50));
 const restoreFinding = (): Promise<void> => restoreFromTrash(context, { entity: 'finding', id: finding.id });
 
 async function runJobAfterDays(dayCount: number): Promise<void> {
@@ -52,7 +42,7 @@ test('purges a finding on day 30 and not before', async () => {
   expect(await listMediaFiles(context.fileStore)).toHaveLength(3);
   await runJobDaily(1);
 
-  expect(await listItems()).toEqual([]);
+  expect(await readTrashItems(context)).toEqual([]);
   expect(await listMediaFiles(context.fileStore)).toEqual([]);
 });
 
@@ -73,7 +63,7 @@ test('a clock set forward a year leaves seven days, which the list shows', async
   await runJobAfterDays(365);
   await runJobAfterDays(0);
 
-  const remainingDays = (await listItems()).map(({ trashedAt, markedAt }) =>
+  const remainingDays = (await readTrashItems(context)).map(({ trashedAt, markedAt }) =>
     getRemainingDays(trashedAt, markedAt, context.clock.getTime()),
   );
   expect(remainingDays).toEqual([7]);
@@ -86,7 +76,7 @@ test('a clock set forward and corrected leaves the full 30 days', async () => {
 
   await runJobDaily(29);
 
-  expect(await listItems()).toHaveLength(1);
+  expect(await readTrashItems(context)).toHaveLength(1);
 });
 
 test('a finding deleted while the clock was set back outlasts the correction', async () => {
@@ -96,7 +86,7 @@ test('a finding deleted while the clock was set back outlasts the correction', a
 
   await runJobDaily(6);
 
-  expect(await listItems()).toHaveLength(1);
+  expect(await readTrashItems(context)).toHaveLength(1);
 });
 
 test('a finding that is restored and deleted again gets a new 30 days', async () => {
@@ -107,7 +97,7 @@ test('a finding that is restored and deleted again gets a new 30 days', async ()
 
   await runJobDaily(29);
 
-  expect(await listItems()).toHaveLength(1);
+  expect(await readTrashItems(context)).toHaveLength(1);
 });
 
 test('removes only media that no record or draft names', async () => {

@@ -1,8 +1,6 @@
 import { getLiveRecord } from '../../../src/db/queries/records';
-import { getTrashItems } from '../../../src/db/queries/trash';
 import { ENTITIES, type Finding } from '../../../src/domain/records';
 import { isBareTombstone } from '../../../src/domain/tombstones';
-import type { TrashItem } from '../../../src/domain/trashItem';
 import { deleteFinding } from '../../../src/services/findings/deleteFinding';
 import { deleteListItem } from '../../../src/services/lists/deleteListItem';
 import { createListItem } from '../../../src/services/lists/editListItems';
@@ -13,24 +11,16 @@ import { deleteVisit } from '../../../src/services/visits/deleteVisit';
 import { captureFinding } from '../../support/captureFinding';
 import { createTestContext, type TestContext } from '../../support/createTestContext';
 import { readState } from './support/readState';
+import { captureFindingWithMedia, readTrashItems } from './support/trash';
 
 let context: TestContext;
 let finding: Finding;
 
 beforeEach(async () => {
   context = await createTestContext();
-  const shapes = [
-    { type: 'label' as const, points: [0.5, 0.5], color: '#FFFFFF', strokeWidth: 0.01, text: 'Leak' },
-  ];
-  finding = await captureFinding(context, {
-    text: 'Gutter leaking',
-    photos: [{ shapes }, {}],
-    voiceNoteSeconds: 3,
-  });
+  finding = await captureFindingWithMedia(context);
 });
 
-const listItems = (): Promise<TrashItem[]> =>
-  context.database.read((connection) => getTrashItems(connection, 50));
 const getFinding = (id = finding.id): Promise<Finding | null> =>
   context.database.read((connection) => getLiveRecord(connection, 'finding', id));
 const restoreFinding = (): Promise<void> => restoreFromTrash(context, { entity: 'finding', id: finding.id });
@@ -56,13 +46,13 @@ describe('restoring', () => {
       records: { ...records, finding: [expectedFinding] },
       checksums,
     });
-    expect(await listItems()).toEqual([]);
+    expect(await readTrashItems(context)).toEqual([]);
   });
 
   test('a visit is one item, apart from a finding that was deleted before it', async () => {
     await deleteSiblingThenVisit();
 
-    expect(await listItems()).toMatchObject([
+    expect(await readTrashItems(context)).toMatchObject([
       { entity: 'visit', findingCount: 1 },
       { entity: 'finding', title: 'Loose tile', isVisitDeleted: true },
     ]);
@@ -74,7 +64,7 @@ describe('restoring', () => {
     await restoreFromTrash(context, { entity: 'visit', id: finding.visitId });
 
     expect(await getFinding()).not.toBeNull();
-    expect(await listItems()).toMatchObject([{ id: sibling.id, isVisitDeleted: false }]);
+    expect(await readTrashItems(context)).toMatchObject([{ id: sibling.id, isVisitDeleted: false }]);
   });
 
   test('a finding brings back its deleted visit, whose other findings stay restorable', async () => {
@@ -83,7 +73,7 @@ describe('restoring', () => {
     await restoreFromTrash(context, { entity: 'finding', id: sibling.id });
 
     expect((await readState(context)).records.visit).toMatchObject([{ deletedAt: null }]);
-    expect(await listItems()).toMatchObject([{ entity: 'finding', id: finding.id }]);
+    expect(await readTrashItems(context)).toMatchObject([{ entity: 'finding', id: finding.id }]);
   });
 
   test('a finding whose visit was purged gets a named visit', async () => {
