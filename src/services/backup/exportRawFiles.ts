@@ -1,6 +1,7 @@
 import { DIRECTORIES } from '../../constants/directories';
 import { AppError } from '../../domain/errors';
 import type { Dependencies } from '../../platform/Dependencies';
+import { verifyOwner } from '../lock/appLock';
 import { listMediaFiles } from '../media/listMediaFiles';
 import { assertFreeSpace } from './assertFreeSpace';
 import type { TaskOptions } from './progress';
@@ -8,7 +9,7 @@ import { estimateArchiveBytes, EXPORT_DIRECTORY, writeArchive, type ArchiveFile 
 
 /** The App Lock setting is in the database, so the export asks whether or not it was on. */
 async function assertDeviceOwner({ appLock }: Dependencies): Promise<void> {
-  if (!(await appLock.hasPasscode()) || (await appLock.authenticateUser('Export your files'))) return;
+  if (await verifyOwner(appLock, 'Export your files')) return;
   throw new AppError('notAuthenticated', 'authenticateUser returned false', {
     userMessage: 'Unlock with your face, fingerprint or passcode to export the files.',
   });

@@ -17,6 +17,7 @@ import {
 import type { Size } from '../../../domain/markup/geometry';
 import { toPrintableText } from '../../../domain/report/printableText';
 import type { ReportBadge, ReportImage } from '../../../domain/report/reportModel';
+import { RIGHT_TO_LEFT_LETTERS } from '../../../domain/textDirection';
 import { getToneColors } from '../pageLayout';
 import { createImagePlaceholder } from './DocxArchive';
 
@@ -25,7 +26,6 @@ export type WordBlock = Paragraph | Table;
 export const TWIPS_PER_PIXEL = 15;
 export const TWIPS_PER_POINT = 20;
 
-const RIGHT_TO_LEFT_LETTERS = '\\u0590-\\u08ff\\ufb1d-\\ufdff\\ufe70-\\ufefc';
 /** Right-to-left words, with the spaces, digits and punctuation between them. */
 const RIGHT_TO_LEFT_SPAN = new RegExp(
   `([${RIGHT_TO_LEFT_LETTERS}](?:[${RIGHT_TO_LEFT_LETTERS} -@]*[${RIGHT_TO_LEFT_LETTERS}])?)`,
