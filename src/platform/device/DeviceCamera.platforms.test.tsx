@@ -73,3 +73,9 @@ test('a second picture waits for the first', async () => {
 
   expect(events).toEqual(['start', 'end', 'start', 'end']);
 });
+
+test('full disk: a picture without a file rejects', async () => {
+  mockTakePicture.mockResolvedValue({ ...PICTURE, uri: null });
+
+  await expect(renderCamera().ref.current?.takePicture()).rejects.toThrow('without a uri');
+});

@@ -36,6 +36,8 @@ async function takePicture(cameraView: CameraView | null): Promise<CachedImage> 
   // Android rotates the pixels upright only when `exif` and `skipProcessing` are false.
   const request = cameraView.takePictureAsync({ quality: JPEG_QUALITY, exif: false, skipProcessing: false });
   const { uri, width, height } = await rejectAfterTimeout(request, PICTURE_TIMEOUT_MS, 'takePictureAsync');
+  // iOS resolves without a `uri` when it cannot write the file, as on a full disk.
+  if (!uri) throw new Error('takePictureAsync resolved without a uri');
   return { uri, width, height };
 }
 

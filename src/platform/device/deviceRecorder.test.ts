@@ -4,6 +4,7 @@ import { deviceRecorder } from './deviceRecorder';
 
 const mockRecorder = {
   uri: 'file:///cache/a.m4a',
+  isRecording: true,
   addListener: jest.fn<{ remove: () => void }, [string, (status: object) => void]>(),
   prepareToRecordAsync: jest.fn(),
   record: jest.fn(),
@@ -31,6 +32,7 @@ function mockStopOutcome(hasError: boolean): void {
 
 beforeEach(() => {
   jest.clearAllMocks();
+  mockRecorder.isRecording = true;
   mockRecorder.addListener.mockReturnValue({ remove: jest.fn() });
   mockRecorder.getStatus.mockReturnValue({ isRecording: true, durationMillis: 8200, metering: -27.5 });
 });
@@ -72,4 +74,26 @@ test('a failure to prepare releases the recorder', async () => {
 
   await expect(deviceRecorder.startRecording()).rejects.toThrow('session in use');
   expect(mockRecorder.release).toHaveBeenCalled();
+});
+
+test('dropped audio: a recorder that the system paused is reported as not recording', async () => {
+  const recording = await deviceRecorder.startRecording();
+
+  mockRecorder.isRecording = false;
+
+  expect(recording.getStatus().isRecording).toBe(false);
+});
+
+test('dropped audio: a file that is finished after an error in mid-recording is kept', async () => {
+  mockStopOutcome(false);
+  const recording = await deviceRecorder.startRecording();
+  mockRecorder.addListener.mock.lastCall?.[1]({ isFinished: true, hasError: true, error: 'unknown' });
+
+  expect(await recording.stopRecording()).toMatchObject({ uri: mockRecorder.uri });
+});
+
+test('a recorder that does not start rejects', async () => {
+  mockRecorder.isRecording = false;
+
+  await expect(deviceRecorder.startRecording()).rejects.toThrow('did not start');
 });

@@ -38,15 +38,17 @@ function createActiveRecording(recorder: AudioRecorder, uri: string): ActiveReco
   });
 
   function getStatus(): RecorderStatus {
-    const { isRecording, durationMillis, metering = SILENCE_DECIBELS } = recorder.getStatus();
+    const { durationMillis, metering = SILENCE_DECIBELS } = recorder.getStatus();
     // The library reports a duration of 0 once the recording has ended.
     durationSec = Math.max(durationSec, durationMillis / 1000);
     const level = Math.min(1, Math.max(0, 1 - metering / SILENCE_DECIBELS));
-    return { isRecording: isRecording && finishStatus === null, durationSec, level };
+    // On iOS only the property sees a recorder that the system paused for a call: the status still says recording.
+    return { isRecording: recorder.isRecording && finishStatus === null, durationSec, level };
   }
 
   async function waitForFinishStatus(): Promise<RecordingStatus | null> {
-    if (finishStatus !== null) return finishStatus;
+    // After an error in mid-recording, Android's `stop` can still finish the file, and then reports again.
+    if (finishStatus?.hasError === false) return finishStatus;
     await new Promise<void>((resolve) => {
       const timer = setTimeout(resolve, FINISH_EVENT_TIMEOUT_MS);
       onFinish = () => {
@@ -85,6 +87,8 @@ export const deviceRecorder: Recorder = {
       const { uri } = recorder;
       if (!uri) throw new Error('The prepared recorder has no uri');
       recorder.record();
+      // iOS ignores the result of its own `record`, which fails during a call.
+      if (!recorder.isRecording) throw new Error(`The recorder for "${uri}" did not start`);
       return createActiveRecording(recorder, uri);
     } catch (error) {
       recorder.release();

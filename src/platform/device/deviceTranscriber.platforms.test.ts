@@ -4,10 +4,11 @@ import { Platform } from 'react-native';
 import { devicePermissions } from './devicePermissions';
 import { deviceTranscriber } from './deviceTranscriber';
 
+const mockLocale = { languageTag: 'en-GB' };
 const mockListeners = new Map<string, (event: unknown) => void>();
 
 jest.mock('expo-audio', () => ({}));
-jest.mock('./deviceLocale', () => ({ getDeviceLocale: () => ({ languageTag: 'en-GB' }) }));
+jest.mock('./deviceLocale', () => ({ getDeviceLocale: () => mockLocale }));
 jest.mock('./devicePermissions', () => ({ devicePermissions: { getStatus: jest.fn() } }));
 jest.mock('expo-speech-recognition', () => ({
   AudioEncodingAndroid: { ENCODING_PCM_16BIT: 2 },
@@ -55,6 +56,7 @@ beforeEach(() => {
   jest.useFakeTimers();
   jest.clearAllMocks();
   setApiLevel(34);
+  mockLocale.languageTag = 'en-GB';
   jest.mocked(devicePermissions).getStatus.mockResolvedValue('granted');
   recognizer.supportsOnDeviceRecognition.mockReturnValue(true);
   recognizer.getSupportedLocales.mockResolvedValue({ locales: ['en-GB'], installedLocales: ['en-GB'] });
@@ -86,6 +88,19 @@ test('only Android uses another region of the language', async () => {
   recognizer.getSupportedLocales.mockResolvedValue({ locales: ['en-US'], installedLocales: ['en-US'] });
 
   expect(await deviceTranscriber.getAvailability()).toBe(isAndroid ? 'available' : 'unsupportedLanguage');
+});
+
+test.each([
+  ['en-GB-u-fw-mon-mu-celsius', 'en-GB'],
+  ['zh-Hans-CN', 'zh-CN'],
+])('the device tag %s uses the recognizer for %s', async (deviceTag, expectedTag) => {
+  const locales = ['en-AU', 'en-GB', 'zh-TW', 'zh-CN'];
+  recognizer.getSupportedLocales.mockResolvedValue({ locales, installedLocales: locales });
+  mockLocale.languageTag = deviceTag;
+
+  await transcribeWithEvents(END);
+
+  expect(recognizer.start.mock.lastCall?.[0]).toMatchObject({ lang: expectedTag });
 });
 
 test('Android 12 cannot transcribe a file', async () => {

@@ -29,6 +29,11 @@ function findLocale(locales: string[], deviceTag: string): string | undefined {
   return locales.find((locale) => locale.split('-')[0] === deviceTag.split('-')[0]);
 }
 
+/** Recognizers name a language and a region. The phone's tag can also hold a script or regional preferences. */
+function removeExtraSubtags(languageTag: string): string {
+  return languageTag.replace(/-u-.*/, '').replace(/-[A-Z][a-z]{3}(?=-)/, '');
+}
+
 async function hasPermissions(): Promise<boolean> {
   const statuses = await Promise.all([
     devicePermissions.getStatus('speech'),
@@ -38,7 +43,7 @@ async function hasPermissions(): Promise<boolean> {
 }
 
 async function getRecognizerState(): Promise<RecognizerState> {
-  const { languageTag } = getDeviceLocale();
+  const languageTag = removeExtraSubtags(getDeviceLocale().languageTag);
   const lacksFileInput = Platform.OS === 'android' && Platform.Version < ANDROID_FILE_INPUT_API_LEVEL;
   if (lacksFileInput || !ExpoSpeechRecognitionModule.supportsOnDeviceRecognition()) {
     return { availability: 'unsupportedDevice', languageTag };
