@@ -30,43 +30,55 @@ function updateIfQueued(
   });
 }
 
-/** Resolves to null when the recognizer fails. */
+type Recognition = { outcome: 'recognized'; text: string } | { outcome: 'failed' | 'suspended' };
+
+/** A failure is `suspended` when the app was in the background meanwhile, where the system stops the recognizer. */
 async function recognizeSpeech(
   context: ServiceContext,
   { filePath, durationSec }: QueuedVoiceNote,
-): Promise<string | null> {
+): Promise<Recognition> {
   const listItems = await context.database.read(getListItems);
   const contextualStrings = listItems.slice(0, MAX_CONTEXTUAL_STRING_COUNT).map(({ name }) => name);
+  const lifecycleStates = new Set([context.appLifecycle.getState()]);
+  const unsubscribe = context.appLifecycle.subscribe((state) => lifecycleStates.add(state));
   try {
     const audioUri = context.fileStore.getUri(filePath);
     const { text } = await context.transcriber.transcribe(audioUri, { durationSec, contextualStrings });
-    return text.trim().slice(0, LIMITS.noteLength);
+    return { outcome: 'recognized', text: text.trim().slice(0, LIMITS.noteLength) };
   } catch (error) {
     if (!hasErrorCode(error, 'unavailable')) context.logError(error);
-    return null;
+    return { outcome: lifecycleStates.has('background') ? 'suspended' : 'failed' };
+  } finally {
+    unsubscribe();
   }
 }
 
-/** Makes one attempt. It is counted before it starts, so a recognizer that kills the process cannot do so forever. */
+/**
+ * Makes one attempt. It is counted before it starts, so a recognizer that kills the process cannot do so forever.
+ * Resolves to false when the system suspended the attempt, which then does not count.
+ */
 export async function transcribeVoiceNote(
   context: ServiceContext,
   voiceNote: QueuedVoiceNote,
-): Promise<void> {
+): Promise<boolean> {
   const attemptCount = voiceNote.attemptCount + 1;
   if (attemptCount <= LIMITS.transcriptionAttempts) {
-    if (!(await updateIfQueued(context, voiceNote, { transcriptAttemptCount: attemptCount }))) return;
-    const text = await recognizeSpeech(context, voiceNote);
-    if (text !== null) {
-      await updateIfQueued(context, voiceNote, {
-        transcript: text === '' ? null : text,
-        transcriptState: 'done',
-      });
-      return;
+    if (!(await updateIfQueued(context, voiceNote, { transcriptAttemptCount: attemptCount }))) return true;
+    const recognition = await recognizeSpeech(context, voiceNote);
+    if (recognition.outcome === 'recognized') {
+      const transcript = recognition.text === '' ? null : recognition.text;
+      await updateIfQueued(context, voiceNote, { transcript, transcriptState: 'done' });
+      return true;
+    }
+    if (recognition.outcome === 'suspended') {
+      await updateIfQueued(context, voiceNote, { transcriptAttemptCount: voiceNote.attemptCount });
+      return false;
     }
   }
   if (attemptCount >= LIMITS.transcriptionAttempts) {
     await updateIfQueued(context, voiceNote, { transcriptState: 'failed' });
   }
+  return true;
 }
 
 /** "Try again": queues the finding on this phone with all its attempts restored. */

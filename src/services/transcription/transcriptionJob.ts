@@ -35,7 +35,8 @@ export function createTranscriptionJob(
         attemptedIds.add(voiceNote.id);
         onActiveFindingChange(voiceNote.findingId);
         try {
-          await transcribeVoiceNote(context, voiceNote);
+          const wasCounted = await transcribeVoiceNote(context, voiceNote);
+          if (!wasCounted) attemptedIds.delete(voiceNote.id);
         } finally {
           onActiveFindingChange(null);
         }

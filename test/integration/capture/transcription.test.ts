@@ -28,11 +28,11 @@ function launchJob(): () => Promise<void> {
 }
 
 /** Starts a launch's run, and resolves once the recognizer is at work. */
-async function startSlowRun(): Promise<{ finishRun: () => Promise<void> }> {
+async function startSlowRun(runJob = launchJob()): Promise<{ finishRun: () => Promise<void> }> {
   const { transcriber } = context;
   const requestCount = transcriber.requests.length;
   transcriber.gate.close();
-  const run = launchJob()();
+  const run = runJob();
   while (transcriber.requests.length === requestCount) await new Promise(setImmediate);
   return {
     finishRun() {
@@ -102,6 +102,21 @@ test('a failure is not retried within one launch', async () => {
   await runJob();
 
   expect(await readFinding()).toMatchObject({ transcriptState: 'pending', transcriptAttemptCount: 1 });
+});
+
+test('an attempt that fails in the background does not count, and runs again on return', async () => {
+  context.transcriber.setFailing(true);
+  await launchJob()();
+  const runJob = launchJob();
+  const { finishRun } = await startSlowRun(runJob);
+  context.appLifecycle.setState('background');
+  await finishRun();
+  context.transcriber.setFailing(false);
+
+  context.appLifecycle.setState('active');
+  await runJob();
+
+  expect(await readFinding()).toMatchObject({ transcriptState: 'done', transcriptAttemptCount: 2 });
 });
 
 test('three failed launches end in failed, in the Inbox, with the audio kept', async () => {
