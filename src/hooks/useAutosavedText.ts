@@ -18,8 +18,6 @@ interface AutosavedText {
 interface Edit {
   text: string;
   state: 'unsaved' | 'saved';
-  /** `storedText` at the time of the last keystroke. */
-  baseText: string;
 }
 
 /**
@@ -34,12 +32,14 @@ export function useAutosavedText(
   const { showToast } = useToast();
   const [edit, setEdit] = useState<Edit | null>(null);
   const [error, setError] = useState<string | null>(null);
+  const [previousStoredText, setPreviousStoredText] = useState(storedText);
 
-  // The typed text stays until it is saved and `storedText` differs in more than surrounding white space,
-  // which services trim: otherwise a save would remove the space that the user has just typed.
-  const isReplaced =
-    edit?.state === 'saved' && storedText !== edit.baseText && storedText.trim() !== edit.text.trim();
-  if (isReplaced) setEdit(null);
+  // Saved text gives way only to a later change of `storedText`, which lags behind each save. Services trim, so
+  // a difference in surrounding white space is ignored: a save would otherwise remove the space just typed.
+  if (storedText !== previousStoredText) {
+    setPreviousStoredText(storedText);
+    if (edit?.state === 'saved' && storedText.trim() !== edit.text.trim()) setEdit(null);
+  }
 
   function saveEdit(reportError: (message: string) => void): void {
     if (edit?.state !== 'unsaved') return;
@@ -72,7 +72,7 @@ export function useAutosavedText(
   return {
     value: edit?.text ?? storedText,
     error,
-    onChangeText: (text) => setEdit({ text, state: 'unsaved', baseText: storedText }),
+    onChangeText: (text) => setEdit({ text, state: 'unsaved' }),
     onBlur: () => saveEdit(setError),
   };
 }

@@ -8,6 +8,7 @@ import { useAutosavedText } from '../../hooks/useAutosavedText';
 import { editTranscript } from '../../services/voice/editVoiceNotes';
 import { AppText } from '../ui/AppText';
 import { AppTextInput } from '../ui/AppTextInput';
+import { DiscardChangesGuard } from '../ui/DiscardChangesGuard';
 import { Icon } from '../ui/Icon';
 
 export function TranscriptField({ finding }: { finding: Finding }): ReactElement {
@@ -33,6 +34,7 @@ export function TranscriptField({ finding }: { finding: Finding }): ReactElement
           {error}
         </AppText>
       )}
+      <DiscardChangesGuard hasChanges={error !== null} />
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { DiscardChangesGuard } from '../../components/ui/DiscardChangesGuard';
 import { TextField } from '../../components/ui/TextField';
 import { typography } from '../../constants/theme';
 import type { Finding } from '../../domain/records';
@@ -10,7 +11,17 @@ import { editNote } from '../../services/findings/editNote';
 export function NoteField({ finding }: { finding: Finding }): ReactElement {
   const note = useAutosavedText(finding.text ?? '', (context, text) => editNote(context, finding.id, text));
   return (
-    <TextField label="Note" isLabelHidden placeholder="Add a note" multiline style={styles.note} {...note} />
+    <>
+      <TextField
+        label="Note"
+        isLabelHidden
+        placeholder="Add a note"
+        multiline
+        style={styles.note}
+        {...note}
+      />
+      <DiscardChangesGuard hasChanges={note.error !== null} />
+    </>
   );
 }
 

@@ -64,6 +64,19 @@ test('a note that cannot be saved stays on screen with the reason', async () => 
   context.takeLoggedErrors();
 });
 
+test('leaving with a note that cannot be saved asks first', async () => {
+  const { context } = await openFinding();
+  context.disk.setDatabaseWritesFailing(true);
+  typeNote('Gutter blocked');
+  await screen.findByText(/Couldn’t save this text/);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  context.disk.setDatabaseWritesFailing(false);
+  context.takeLoggedErrors();
+});
+
 test('a note that changes elsewhere replaces the saved text on screen', async () => {
   const { context, id, expectFinding } = await openFinding();
   typeNote('Gutter blocked');
