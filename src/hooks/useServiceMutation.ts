@@ -5,7 +5,7 @@ import type { ServiceContext } from '../services/ServiceContext';
 import { useServiceContext } from './useServiceContext';
 import { useToast } from './useToast';
 
-interface ServiceMutationOptions<Input, Result> {
+export interface ServiceMutationOptions<Input, Result> {
   onSuccess?: (result: Result, input: Input) => void;
   /** Returns true when it has shown the error itself. Otherwise a toast shows it. */
   handleError?: (error: Error, input: Input) => boolean;

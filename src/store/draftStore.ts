@@ -8,7 +8,7 @@ import { saveDraft } from '../services/capture/saveDraft';
 import type { MediaWrite } from '../services/media/createMediaWrite';
 import type { ServiceContext } from '../services/ServiceContext';
 
-/** A photo or recording that is not in the stored draft yet. */
+/** A photo, an import or a recording that is not in the stored draft yet. */
 export interface PendingMedia {
   id: number;
   kind: 'photo' | 'voiceNote';
@@ -23,10 +23,12 @@ export interface PendingMedia {
 export interface DraftState {
   /** The note on screen, or null until the user types, when the stored draft's text applies. */
   typedText: string | null;
+  /** The priority on screen, or null when the stored draft's applies. */
+  selectedPriority: Priority | null;
   pendingMedia: readonly PendingMedia[];
   setText: (context: ServiceContext, text: string) => Promise<void>;
   setPriority: (context: ServiceContext, priority: Priority) => Promise<void>;
-  /** `capture` settles when the camera or recorder is done. Null means that there is nothing to keep. */
+  /** `capture` settles when the camera, the photo library or the recorder is done. Null means that there is nothing to keep. */
   addMedia: (kind: PendingMedia['kind'], capture: Promise<MediaWrite | null>) => Promise<void>;
   retryFailedMedia: () => Promise<void>;
   discardFailedMedia: () => void;
@@ -76,6 +78,7 @@ export function createDraftStore(): StoreApi<DraftState> {
 
     return {
       typedText: null,
+      selectedPriority: null,
       pendingMedia: [],
       setText(context, text) {
         set({ typedText: text });
@@ -86,7 +89,15 @@ export function createDraftStore(): StoreApi<DraftState> {
         });
         return queuedTextWrite;
       },
-      setPriority: (context, priority) => mutex.runExclusive(() => editDraft(context, { priority })),
+      async setPriority(context, priority) {
+        set({ selectedPriority: priority });
+        try {
+          await mutex.runExclusive(() => editDraft(context, { priority }));
+        } catch (error) {
+          set({ selectedPriority: null });
+          throw error;
+        }
+      },
       addMedia(kind, capture) {
         lastMediaId += 1;
         const id = lastMediaId;
@@ -113,10 +124,13 @@ export function createDraftStore(): StoreApi<DraftState> {
           const savedText = get().typedText ?? '';
           await writeTypedText(context);
           const finding = await saveDraft(context, selectedVisitId);
+          if (finding === null) return null;
           // Text that was typed during the commit starts the next note.
           const text = get().typedText ?? '';
-          if (finding !== null)
-            set({ typedText: text.startsWith(savedText) ? text.slice(savedText.length) : text });
+          set({
+            typedText: text.startsWith(savedText) ? text.slice(savedText.length) : text,
+            selectedPriority: null,
+          });
           return finding;
         });
       },

@@ -49,12 +49,16 @@ function createNodeCamera(createImage: () => Promise<CachedImage>) {
 
 function createNodePhotoLibrary(createImage: () => Promise<CachedImage>) {
   let selection: number | Error = 1;
+  const gate = createGate();
   return {
+    /** While it is closed, the picked photos are still being encoded. */
+    gate,
     /** Sets how many photos the user picks (0 cancels), or the error that picking ends in. */
     setSelection(nextSelection: number | Error): void {
       selection = nextSelection;
     },
     async pickPhotos({ maxCount }: PickPhotosOptions): Promise<CachedImage[]> {
+      await gate.waitUntilOpen();
       if (selection instanceof Error) throw selection;
       return Promise.all(Array.from({ length: Math.min(selection, maxCount) }, createImage));
     },

@@ -33,9 +33,12 @@ export function AddPhotoScreen({ navigation, route: { params } }: RootScreenProp
   const addition = useServiceMutation(
     async (context, getImages: () => Promise<CachedImage[]>) => {
       assertPhotoCountAllowed(photoCount + 1);
-      await addPhotos(context, params, await getImages());
+      const images = await getImages();
+      if (images.length === 0) return;
+      await addPhotos(context, params, images);
+      closeScreen();
     },
-    { onSuccess: closeScreen, errorMessage: 'Couldn’t add the photo. Free up some space and try again.' },
+    { errorMessage: 'Couldn’t add the photo. Free up some space and try again.' },
   );
 
   return (
@@ -61,10 +64,7 @@ export function AddPhotoScreen({ navigation, route: { params } }: RootScreenProp
             onPress={() => addition.mutate(async () => [await camera.takePicture()])}
           />
         )}
-        <ImportButton
-          photoCount={photoCount}
-          onImport={(images) => addition.mutate(() => Promise.resolve(images))}
-        />
+        <ImportButton photoCount={photoCount} onImport={addition.mutate} />
       </View>
     </CameraLayout>
   );

@@ -49,16 +49,13 @@ export function CaptureControls({
         <View style={styles.fill}>
           <DraftMediaStrip draft={draft} />
         </View>
-        <ImportButton
-          photoCount={media.photoCount}
-          onImport={(images) => images.forEach((image) => media.addPhoto(() => Promise.resolve(image)))}
-        />
+        <ImportButton photoCount={media.photoCount} onImport={media.addPhotos} />
       </View>
       <View style={styles.row}>
         <View style={styles.fill}>
           <FieldChips selectedVisitId={selectedVisitId} pinnedValues={pinnedValues} />
         </View>
-        <CriticalToggle priority={draft.priority} />
+        <CriticalToggle storedPriority={draft.priority} />
       </View>
       <View style={[styles.row, styles.alignEnd]}>
         <View style={styles.fill}>
@@ -72,7 +69,10 @@ export function CaptureControls({
             <TalkButton media={media} />
           </View>
           {camera.problem === null && (
-            <ShutterButton disabled={!camera.isReady} onPress={() => media.addPhoto(camera.takePicture)} />
+            <ShutterButton
+              disabled={!camera.isReady}
+              onPress={() => media.addPhotos(async () => [await camera.takePicture()])}
+            />
           )}
           <View style={styles.fill}>
             <Button label="Save" icon={Check} variant="accent" onPress={handleSave} style={styles.save} />

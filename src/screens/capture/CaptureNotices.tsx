@@ -33,23 +33,21 @@ function QuotaNotice(): ReactElement | null {
 
 function FailedMediaNotice(): ReactElement | null {
   const draftStore = useStores().draft;
-  const failedCount = useStore(
-    draftStore,
-    (state) => state.pendingMedia.filter(({ failedWrite }) => failedWrite !== null).length,
+  const hasFailedMedia = useStore(draftStore, (state) =>
+    state.pendingMedia.some(({ failedWrite }) => failedWrite !== null),
   );
   const { retryFailedMedia, discardFailedMedia } = draftStore.getState();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const retry = useServiceMutation(retryFailedMedia, {
     errorMessage: 'Still couldn’t store it. Free up more space.',
   });
-  if (failedCount === 0) return null;
+  if (!hasFailedMedia) return null;
 
-  const subject = formatCount(failedCount, 'photo or voice note isn’t', 'photos or voice notes aren’t');
   return (
     <>
       <Banner
         tone="error"
-        message={`${subject} stored yet. Free up some space, then save.`}
+        message="A photo or voice note isn’t stored yet. Free up some space, then save."
         action={{ label: 'Options', onPress: () => setIsSheetOpen(true) }}
       />
       {isSheetOpen && (

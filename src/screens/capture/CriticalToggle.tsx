@@ -1,17 +1,19 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 
 import { Chip } from '../../components/ui/Chip';
 import type { Priority } from '../../domain/records';
 import { useServiceContext } from '../../hooks/useServiceContext';
-import { useServiceMutation } from '../../hooks/useServiceMutation';
 import { useStores } from '../../hooks/useStores';
+import { useQueuedWrite } from './useQueuedWrite';
 
-export function CriticalToggle({ priority }: { priority: Priority }): ReactElement {
+export function CriticalToggle({ storedPriority }: { storedPriority: Priority }): ReactElement {
   const context = useServiceContext();
-  const { setPriority } = useStores().draft.getState();
-  const { mutate: reportWrite } = useServiceMutation((_context, write: Promise<void>) => write);
-  const isCritical = priority === 'critical';
+  const draftStore = useStores().draft;
+  const { setPriority } = draftStore.getState();
+  const reportWrite = useQueuedWrite();
+  const isCritical = useStore(draftStore, (state) => state.selectedPriority ?? storedPriority) === 'critical';
   return (
     <Chip
       label="Critical"

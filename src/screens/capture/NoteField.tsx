@@ -8,8 +8,8 @@ import { colors, radii, spacing, typography } from '../../constants/theme';
 import { formatNumber } from '../../domain/formatQuantities';
 import { useDraftText } from '../../hooks/useDraft';
 import { useServiceContext } from '../../hooks/useServiceContext';
-import { useServiceMutation } from '../../hooks/useServiceMutation';
 import { useStores } from '../../hooks/useStores';
+import { useQueuedWrite } from './useQueuedWrite';
 
 const MAX_VISIBLE_LINES = 3;
 const VERTICAL_PADDING = 13;
@@ -19,7 +19,7 @@ export function NoteField(): ReactElement {
   const text = useDraftText();
   const { setText } = useStores().draft.getState();
   const context = useServiceContext();
-  const { mutate: reportWrite } = useServiceMutation((_context, write: Promise<void>) => write, {
+  const reportWrite = useQueuedWrite({
     errorMessage: 'Couldn’t store the note. Free up some space.',
   });
   const excessLength = (text?.trim().length ?? 0) - LIMITS.noteLength;

@@ -1,6 +1,5 @@
 import { useStore } from 'zustand';
 
-import { AppError, getUserMessage } from '../../domain/errors';
 import { assertPhotoCountAllowed } from '../../domain/mediaLimits';
 import type { DraftContent } from '../../hooks/useDraft';
 import { useServiceContext } from '../../hooks/useServiceContext';
@@ -9,22 +8,20 @@ import { useToast } from '../../hooks/useToast';
 import { useVoiceRecorder, type VoiceRecorder } from '../../hooks/useVoiceRecorder';
 import type { CachedImage } from '../../platform/CachedImage';
 import { addDraftPhoto, addDraftVoiceNote } from '../../services/capture/editDraft';
-import { createMediaWrite, type MediaWrite } from '../../services/media/createMediaWrite';
+import { combineMediaWrites, createMediaWrite, type MediaWrite } from '../../services/media/createMediaWrite';
 import { storeAudioFile, storePhotoFile, type FinishedRecording } from '../../services/media/storeMediaFiles';
+import { useQueuedWrite } from './useQueuedWrite';
 
 export interface DraftMedia {
   /** Includes photos that are still being written. */
   photoCount: number;
   hasVoiceNote: boolean;
   recorder: VoiceRecorder;
-  /** Calls `getImage` unless the draft is at its photo limit. */
-  addPhoto: (getImage: () => Promise<CachedImage>) => void;
+  /** Calls `getImages` unless the draft is at its photo limit. A Save that follows waits for the images. */
+  addPhotos: (getImages: () => Promise<CachedImage[]>) => void;
 }
 
-/**
- * Adds photos and recordings to the draft. It queues each write synchronously, which a mutation would not, so
- * that a Save in the same event finds it in the queue.
- */
+/** Adds photos and recordings to the draft. */
 export function useDraftMedia(draft: DraftContent): DraftMedia {
   const context = useServiceContext();
   const { showToast } = useToast();
@@ -32,19 +29,17 @@ export function useDraftMedia(draft: DraftContent): DraftMedia {
   const pendingMedia = useStore(draftStore, (state) => state.pendingMedia);
   const { addMedia } = draftStore.getState();
   const photoCount = draft.photos.length + pendingMedia.filter(({ kind }) => kind === 'photo').length;
+  const reportWrite = useQueuedWrite({ errorMessage: 'Couldn’t store that. Free up some space.' });
 
-  function showError(error: unknown): void {
-    if (!(error instanceof AppError)) context.logError(error);
-    showToast({ message: getUserMessage(error, 'Couldn’t store that. Free up some space.'), tone: 'error' });
-  }
-
-  async function createPhotoWrite(getImage: () => Promise<CachedImage>): Promise<MediaWrite> {
+  async function createPhotosWrite(getImages: () => Promise<CachedImage[]>): Promise<MediaWrite> {
     assertPhotoCountAllowed(photoCount + 1);
-    const image = await getImage();
-    return createMediaWrite(
-      () => storePhotoFile(context, image),
-      (photo) => addDraftPhoto(context, photo),
+    const writes = (await getImages()).map((image) =>
+      createMediaWrite(
+        () => storePhotoFile(context, image),
+        (photo) => addDraftPhoto(context, photo),
+      ),
     );
+    return combineMediaWrites(writes);
   }
 
   async function createVoiceNoteWrite(result: Promise<FinishedRecording | null>): Promise<MediaWrite | null> {
@@ -62,9 +57,7 @@ export function useDraftMedia(draft: DraftContent): DraftMedia {
   return {
     photoCount,
     hasVoiceNote: draft.voiceNote !== null || pendingMedia.some(({ kind }) => kind === 'voiceNote'),
-    recorder: useVoiceRecorder(
-      (result) => void addMedia('voiceNote', createVoiceNoteWrite(result)).catch(showError),
-    ),
-    addPhoto: (getImage) => void addMedia('photo', createPhotoWrite(getImage)).catch(showError),
+    recorder: useVoiceRecorder((result) => reportWrite(addMedia('voiceNote', createVoiceNoteWrite(result)))),
+    addPhotos: (getImages) => reportWrite(addMedia('photo', createPhotosWrite(getImages))),
   };
 }

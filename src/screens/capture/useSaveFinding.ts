@@ -5,9 +5,9 @@ import type { Finding } from '../../domain/records';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useOpenFinding } from '../../hooks/useOpenFinding';
 import { useServiceContext } from '../../hooks/useServiceContext';
-import { useServiceMutation } from '../../hooks/useServiceMutation';
 import { useStores } from '../../hooks/useStores';
 import { useToast } from '../../hooks/useToast';
+import { useQueuedWrite } from './useQueuedWrite';
 
 const SAVED_TOAST_DURATION_MS = 2000;
 
@@ -36,7 +36,7 @@ export function useSaveFinding(selectedVisitId: string | undefined): () => void 
     });
   }
 
-  const { mutate } = useServiceMutation((_context, result: Promise<Finding | null>) => result, {
+  const reportSave = useQueuedWrite({
     onSuccess: showResult,
     handleError(error) {
       if (!hasErrorCode(error, 'planRequired')) return false;
@@ -47,6 +47,5 @@ export function useSaveFinding(selectedVisitId: string | undefined): () => void 
     errorMessage: 'Couldn’t save. Your draft is still here. Free up some space and try again.',
   });
 
-  // The save is queued in the tap's own event, ahead of any photo that follows it.
-  return () => mutate(stores.draft.getState().saveFinding(context, selectedVisitId));
+  return () => reportSave(stores.draft.getState().saveFinding(context, selectedVisitId));
 }

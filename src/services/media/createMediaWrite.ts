@@ -12,3 +12,14 @@ export function createMediaWrite<Media>(
     await insertRow(media);
   };
 }
+
+/** Runs `writes` in order as one write, which resumes at the one that failed. */
+export function combineMediaWrites(writes: readonly MediaWrite[]): MediaWrite {
+  let finishedCount = 0;
+  return async () => {
+    for (const write of writes.slice(finishedCount)) {
+      await write();
+      finishedCount += 1;
+    }
+  };
+}

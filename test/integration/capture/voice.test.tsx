@@ -140,6 +140,18 @@ describe('on Finding Detail', () => {
     expect(await screen.findByDisplayValue(DEFAULT_TRANSCRIPT)).toBeOnTheScreen();
   });
 
+  test('dropped audio: leaving the finding keeps the recording so far', async () => {
+    await openFinding();
+    await pressButton('Record voice note');
+    act(() => context.clock.advanceTime(4000));
+
+    await pressButton('Back');
+
+    await waitFor(async () =>
+      expect(await readRecords(context, 'voiceNote')).toMatchObject([{ durationSec: 4 }]),
+    );
+  });
+
   test('an edited transcript saves by itself', async () => {
     await openFinding(5);
 
