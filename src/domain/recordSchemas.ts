@@ -1,5 +1,8 @@
-/** Validates records from a backup or the cloud. Load it with `await import`, to keep zod off the launch path. */
-import * as z from 'zod/mini';
+/**
+ * Validates records from a backup or the cloud. Load it with `await import`, to keep zod off the launch path.
+ * The app imports `zod/v3`: Metro cannot drop the locales and converters that version 4 brings with it.
+ */
+import { z } from 'zod/v3';
 
 import { LIMITS } from '../constants/limits';
 import { isMediaPath } from './mediaPaths';
@@ -22,44 +25,45 @@ import { isBareTombstone } from './tombstones';
 const LENGTH_TOLERANCE = 2;
 const MAX_DATE_MS = 8.64e15;
 
-function createTextSchema(limit: number): z.ZodMiniString<string> {
-  return z.string().check(z.maxLength(limit * LENGTH_TOLERANCE));
+function createTextSchema(limit: number): z.ZodString {
+  return z.string().max(limit * LENGTH_TOLERANCE);
 }
 
-export const timeSchema = z.int().check(z.gte(-MAX_DATE_MS), z.lte(MAX_DATE_MS));
-export const countSchema = z.int().check(z.gte(0));
-export const mediaPathSchema = z.string().check(z.refine(isMediaPath, 'Expected a media path'));
+const integerSchema = z.number().int().safe();
+export const timeSchema = integerSchema.min(-MAX_DATE_MS).max(MAX_DATE_MS);
+export const countSchema = integerSchema.min(0);
+export const mediaPathSchema = z.string().refine(isMediaPath, 'Expected a media path');
 
 /** A generated ID can become part of a file name. */
-const generatedId = z.string().check(z.regex(/^\w[\w:-]{0,199}$/));
+const generatedId = z.string().regex(/^\w[\w:-]{0,199}$/);
 /** The ID of a list item or a template can contain its name. */
-const namedId = z.string().check(z.minLength(1), z.maxLength(1000));
+const namedId = z.string().min(1).max(1000);
 const optionalTime = z.nullable(timeSchema);
 const shortText = createTextSchema(LIMITS.shortTextLength);
 const optionalNote = z.nullable(createTextSchema(LIMITS.noteLength));
-const color = z.string().check(z.regex(/^#[0-9a-f]{6}$/i));
-const pixelCount = z.int().check(z.gte(1));
+const color = z.string().regex(/^#[0-9a-f]{6}$/i);
+const pixelCount = countSchema.min(1);
 const imageFile = z.object({ filePath: mediaPathSchema, width: pixelCount, height: pixelCount });
 const mediaPathOrEmpty = z.union([mediaPathSchema, z.literal('')]);
 const syncedFields = { id: generatedId, updatedAt: timeSchema, deletedAt: optionalTime };
 
 const shape = z.object({
   type: z.enum(SHAPE_TYPES),
-  points: z.array(z.number()).check(z.refine((points) => points.length % 2 === 0, 'Expected x, y pairs')),
+  points: z.array(z.number().finite()).refine((points) => points.length % 2 === 0, 'Expected x, y pairs'),
   color,
-  strokeWidth: z.number().check(z.gte(0)),
+  strokeWidth: z.number().finite().min(0),
   text: z.optional(shortText),
 });
 
-const RECORD_SCHEMAS: { [Name in Entity]: z.ZodMiniType<RecordsByEntity[Name]> } = {
+const RECORD_SCHEMAS: { [Name in Entity]: z.ZodType<RecordsByEntity[Name]> } = {
   listItem: z.object({
     ...syncedFields,
     id: namedId,
     kind: z.enum(LIST_KINDS),
     name: createTextSchema(LIMITS.listItemNameLength),
-    keywords: z.array(shortText).check(z.maxLength(LIMITS.keywordsPerItem * LENGTH_TOLERANCE)),
+    keywords: z.array(shortText).max(LIMITS.keywordsPerItem * LENGTH_TOLERANCE),
     color,
-    order: z.int(),
+    order: integerSchema,
     isDone: z.boolean(),
   }),
   reportTemplate: z.object({
@@ -126,18 +130,18 @@ const RECORD_SCHEMAS: { [Name in Entity]: z.ZodMiniType<RecordsByEntity[Name]> }
     filePath: mediaPathOrEmpty,
     width: countSchema,
     height: countSchema,
-    order: z.int(),
+    order: integerSchema,
     createdAt: timeSchema,
   }),
   annotation: z
     .object({ ...syncedFields, photoId: generatedId, shapes: z.array(shape) })
-    .check(z.refine(({ id, photoId }) => id === photoId, 'Expected id to equal photoId')),
+    .refine(({ id, photoId }) => id === photoId, 'Expected id to equal photoId'),
   voiceNote: z.object({
     ...syncedFields,
     findingId: generatedId,
     filePath: mediaPathOrEmpty,
-    durationSec: z.number().check(z.gte(0)),
-    levels: z.array(z.number()),
+    durationSec: z.number().finite().min(0),
+    levels: z.array(z.number().finite()),
     createdAt: timeSchema,
   }),
 };
@@ -153,7 +157,7 @@ function hasEmptyRequiredField(record: RecordsByEntity[Entity]): boolean {
 
 /** Returns a copy of `value` without unknown fields, or a technical message that names the first fault. */
 export function validateRecord<Name extends Entity>(entity: Name, value: unknown): RecordValidation<Name> {
-  const result = z.safeParse(RECORD_SCHEMAS[entity], value);
+  const result = RECORD_SCHEMAS[entity].safeParse(value);
   if (!result.success) {
     const [issue] = result.error.issues;
     return { isValid: false, message: `Invalid ${entity} at "${issue?.path.join('.')}": ${issue?.code}` };

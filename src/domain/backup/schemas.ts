@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { RECORD_FORMAT_VERSION } from '../recordFormat';
 import { ENTITIES, type Entity } from '../records';
@@ -12,8 +12,14 @@ import {
   type Manifest,
 } from './format';
 
-const versionNumber = z.int().check(z.gte(1));
-const digestFields = { size: countSchema, md5: z.string().check(z.regex(/^[0-9a-f]{32}$/)) };
+const versionNumber = countSchema.min(1);
+const digestFields = { size: countSchema, md5: z.string().regex(/^[0-9a-f]{32}$/) };
+
+/** An object with exactly one key for each entity. */
+function createEntityMapSchema<Value>(valueSchema: z.ZodType<Value>): z.ZodType<Record<Entity, Value>> {
+  const shape = Object.fromEntries(ENTITIES.map((entity) => [entity, valueSchema]));
+  return z.strictObject(shape as Record<Entity, z.ZodType<Value>>) as z.ZodType<Record<Entity, Value>>;
+}
 
 /** The fields that every version of the manifest keeps. */
 const headerSchema = z.object({
@@ -22,9 +28,9 @@ const headerSchema = z.object({
   recordVersion: versionNumber,
 });
 
-const manifestSchema = z.extend(headerSchema, {
+const manifestSchema = headerSchema.extend({
   createdAt: timeSchema,
-  recordCounts: z.record(z.enum(ENTITIES), countSchema),
+  recordCounts: createEntityMapSchema(countSchema),
   dump: z.object(digestFields),
   files: z.array(z.unknown()),
   missingFiles: z.array(mediaPathSchema),
@@ -35,13 +41,13 @@ const fileSchema = z.object({ path: mediaPathSchema, ...digestFields });
 const dumpSchema = z.object({
   settings: z.object({
     captureCount: countSchema,
-    dailyReviewTime: z.string().check(z.regex(/^([01]\d|2[0-3]):[0-5]\d$/)),
+    dailyReviewTime: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/),
   }),
-  records: z.record(z.enum(ENTITIES), z.array(z.unknown())),
+  records: createEntityMapSchema(z.array(z.unknown())),
 });
 
-function parseValue<Value>(schema: z.ZodMiniType<Value>, value: unknown, label: string): Value {
-  const result = z.safeParse(schema, value);
+function parseValue<Value>(schema: z.ZodType<Value>, value: unknown, label: string): Value {
+  const result = schema.safeParse(value);
   if (!result.success) throw createUnreadableError(`Invalid ${label}`, result.error);
   return result.data;
 }

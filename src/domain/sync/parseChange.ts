@@ -1,5 +1,5 @@
 /** Load it with `await import`, to keep zod off the launch path. */
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { RECORD_FORMAT_VERSION } from '../recordFormat';
 import { ENTITIES } from '../records';
@@ -17,16 +17,16 @@ const cloudMediaSchema = z.object({
   path: mediaPathSchema,
   version: countSchema,
   // Confines downloads and deletions to a media directory.
-  cloudId: z.nullable(z.string().check(z.regex(/^media-[\w-]+\/\w[\w.-]*$/))),
+  cloudId: z.nullable(z.string().regex(/^media-[\w-]+\/\w[\w.-]*$/)),
   size: countSchema,
 });
 
 function parseContent(content: unknown): RecordChange | MediaChange | null {
-  const envelope = z.safeParse(envelopeSchema, content);
+  const envelope = envelopeSchema.safeParse(content);
   if (!envelope.success) return null;
   const { entity, record } = envelope.data;
   if (entity === 'media') {
-    const media = z.safeParse(cloudMediaSchema, record);
+    const media = cloudMediaSchema.safeParse(record);
     return media.success ? { entity, record: media.data } : null;
   }
   const validation = validateRecord(entity, record);
@@ -34,7 +34,7 @@ function parseContent(content: unknown): RecordChange | MediaChange | null {
 }
 
 export function parseChange(content: unknown): ParsedChange {
-  const formatVersion = z.safeParse(versionSchema, content).data?.formatVersion ?? 0;
+  const formatVersion = versionSchema.safeParse(content).data?.formatVersion ?? 0;
   if (formatVersion > RECORD_FORMAT_VERSION) return { type: 'newerVersion', formatVersion };
   const change = formatVersion === 0 ? null : parseContent(content);
   return change === null ? { type: 'damaged', formatVersion } : { type: 'valid', change };
