@@ -103,11 +103,11 @@ export function describeMissingImage(description: string): string {
 
 const MAX_LISTED_WARNINGS = 5;
 
-/** Joins the first warnings into one paragraph. Each missing photo is also named where it would print. */
+/** Lists the first warnings, one a line. Each missing photo is also named where it would print. */
 export function summarizeWarnings(warnings: readonly string[]): string {
-  const listedWarnings = warnings.slice(0, MAX_LISTED_WARNINGS).join(' ');
+  const listedWarnings = warnings.slice(0, MAX_LISTED_WARNINGS).join('\n');
   const otherCount = warnings.length - MAX_LISTED_WARNINGS;
   return otherCount > 0
-    ? `${listedWarnings} ${formatCount(otherCount, 'more is', 'more are')} missing.`
+    ? `${listedWarnings}\n${formatCount(otherCount, 'more is', 'more are')} missing.`
     : listedWarnings;
 }

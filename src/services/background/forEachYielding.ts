@@ -10,6 +10,17 @@ export function assertNotAborted(signal: AbortSignal | undefined): void {
   if (signal?.aborted) throw new Error('The operation was aborted by its signal');
 }
 
+/** Returns a function that yields to the event loop when its time slice is used up, after calling `onYield`. */
+export function createYielder(): (onYield?: () => void) => Promise<void> {
+  let sliceStart = performance.now();
+  return async (onYield) => {
+    if (performance.now() - sliceStart < TIME_SLICE_MS) return;
+    onYield?.();
+    await new Promise((resolve) => setTimeout(resolve, 0));
+    sliceStart = performance.now();
+  };
+}
+
 /**
  * Calls `callback` for one item at a time, and yields to the event loop after each time slice. Awaiting alone
  * does not yield, because checksums, listings and deletions block the JavaScript thread.
@@ -19,14 +30,11 @@ export async function forEachYielding<Item>(
   callback: (item: Item) => Promise<void> | void,
   { onProgress, signal }: IterationOptions = {},
 ): Promise<void> {
-  let sliceStart = performance.now();
+  const yieldIfDue = createYielder();
   for (const [index, item] of items.entries()) {
     assertNotAborted(signal);
     await callback(item);
-    if (performance.now() - sliceStart < TIME_SLICE_MS) continue;
-    onProgress?.((index + 1) / items.length);
-    await new Promise((resolve) => setTimeout(resolve, 0));
-    sliceStart = performance.now();
+    await yieldIfDue(() => onProgress?.((index + 1) / items.length));
   }
   onProgress?.(1);
 }

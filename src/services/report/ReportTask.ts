@@ -1,4 +1,5 @@
 import { AppError } from '../../domain/errors';
+import { createYielder } from '../background/forEachYielding';
 
 /** One share of a report's work. It reports progress, and stops when the user cancels. */
 export interface ReportTask {
@@ -11,24 +12,18 @@ export interface ReportTask {
   createSubtask(start: number, end: number): ReportTask;
 }
 
-/** A timer waits for the next frame on a phone, so cheap steps share one. */
-const TIME_SLICE_MS = 12;
-
 export function createReportTask(
   signal: AbortSignal | undefined,
   onProgress?: (fraction: number) => void,
 ): ReportTask {
-  let sliceStart = performance.now();
+  const yieldIfDue = createYielder();
 
   function createTask(start: number, end: number): ReportTask {
     const toOverallFraction = (fraction: number): number => start + (end - start) * fraction;
     return {
       async checkpoint(fraction) {
         onProgress?.(toOverallFraction(fraction));
-        if (performance.now() - sliceStart > TIME_SLICE_MS) {
-          await new Promise((resolve) => setTimeout(resolve, 0));
-          sliceStart = performance.now();
-        }
+        await yieldIfDue();
         if (signal?.aborted) {
           throw new AppError('reportCancelled', 'Report generation was aborted by its signal', {
             userMessage: 'Report cancelled.',

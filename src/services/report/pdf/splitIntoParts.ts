@@ -1,7 +1,7 @@
 import type { HtmlBlock } from './htmlBlock';
 
-/** Android's WebView refuses about 15 MB of HTML. A part exceeds this by less than one page. */
-export const MAX_PART_BYTES = 6_000_000;
+/** Android's WebView refuses about 15 MB of HTML. Each part costs the start of a web view. */
+export const MAX_PART_BYTES = 8_000_000;
 const MAX_PART_PAGES = 40;
 const BASE64_EXPANSION = 4 / 3;
 
@@ -39,13 +39,14 @@ export function splitIntoParts(blocks: readonly HtmlBlock[], pageHeight: number)
   let partBytes = 0;
   let pageCount = 0;
   for (const page of paginateBlocks(blocks, pageHeight)) {
-    if (parts.length === 0 || partBytes >= MAX_PART_BYTES || pageCount >= MAX_PART_PAGES) {
+    const pageBytes = getInlinedSize(page);
+    if (parts.length === 0 || partBytes + pageBytes > MAX_PART_BYTES || pageCount >= MAX_PART_PAGES) {
       parts.push([]);
       partBytes = 0;
       pageCount = 0;
     }
     parts.at(-1)?.push(...page);
-    partBytes += getInlinedSize(page);
+    partBytes += pageBytes;
     pageCount += 1;
   }
   return parts;

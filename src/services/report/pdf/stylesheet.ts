@@ -62,6 +62,7 @@ h1 { padding-top: 34px; color: ${colors.brand}; font-size: 40px; line-height: 48
 .heading { padding: 26px 0 7px; font-size: 16px; line-height: 22px; }
 .row { table-layout: fixed; border-bottom: 1px solid ${colors.border}; font-size: 12px; }
 .row td { padding: 7px 6px; }
+.row b { white-space: nowrap; }
 .row .badge { display: block; max-width: 100%; }
 .row .badge + .badge { margin-top: 3px; }
 .row.small { font-weight: 700; }
