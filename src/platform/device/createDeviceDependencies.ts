@@ -19,7 +19,7 @@ import { createDeviceNotifications } from './deviceNotifications';
 import { devicePermissions } from './devicePermissions';
 import { devicePhotoLibrary } from './devicePhotoLibrary';
 import { createDevicePrinter } from './devicePrinter';
-import { deviceRecorder } from './deviceRecorder';
+import { createDeviceRecorder } from './deviceRecorder';
 import { deviceSecureStore } from './deviceSecureStore';
 import { deviceShareSheet } from './deviceShareSheet';
 import { openDeviceSqlExecutor } from './deviceSqlExecutor';
@@ -58,7 +58,7 @@ export function createDeviceDependencies(): Dependencies {
     permissions: devicePermissions,
     photoLibrary: devicePhotoLibrary,
     printer: createDevicePrinter(),
-    recorder: deviceRecorder,
+    recorder: createDeviceRecorder(logError),
     secureStore: deviceSecureStore,
     shareSheet: deviceShareSheet,
     transcriber: deviceTranscriber,

@@ -1,6 +1,9 @@
 import { setAudioModeAsync } from 'expo-audio';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
-import { deviceRecorder } from './deviceRecorder';
+import { createDeviceRecorder } from './deviceRecorder';
+
+const deviceRecorder = createDeviceRecorder(jest.fn());
 
 const mockRecorder = {
   uri: 'file:///cache/a.m4a',
@@ -18,6 +21,11 @@ jest.mock('expo-audio', () => ({
   AudioQuality: { HIGH: 96 },
   IOSOutputFormat: { MPEG4AAC: 'aac ' },
   setAudioModeAsync: jest.fn(),
+}));
+
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(() => Promise.resolve()),
+  deactivateKeepAwake: jest.fn(() => Promise.resolve()),
 }));
 
 /** Like the library, it resets the duration and reports the outcome in a later event. */
@@ -96,4 +104,15 @@ test('a recorder that does not start rejects', async () => {
   mockRecorder.isRecording = false;
 
   await expect(deviceRecorder.startRecording()).rejects.toThrow('did not start');
+});
+
+test('the screen stays on until the recording stops', async () => {
+  mockStopOutcome(false);
+  const recording = await deviceRecorder.startRecording();
+  expect(activateKeepAwakeAsync).toHaveBeenCalledWith('recording');
+  expect(deactivateKeepAwake).not.toHaveBeenCalled();
+
+  await recording.stopRecording();
+
+  expect(deactivateKeepAwake).toHaveBeenCalledWith('recording');
 });

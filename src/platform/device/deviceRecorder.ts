@@ -6,6 +6,7 @@ import {
   type RecordingOptions,
   type RecordingStatus,
 } from 'expo-audio';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
 
 import type { ActiveRecording, Recorder, RecorderStatus } from '../Recorder';
@@ -26,6 +27,7 @@ const RECORDING_OPTIONS: RecordingOptions = {
 const SILENCE_DECIBELS = -55;
 /** How long `stopRecording` waits for the event that reports an error. Without the event the file is kept. */
 const FINISH_EVENT_TIMEOUT_MS = 1000;
+const KEEP_AWAKE_TAG = 'recording';
 
 function createActiveRecording(recorder: AudioRecorder, uri: string): ActiveRecording {
   let durationSec = 0;
@@ -76,8 +78,7 @@ function createActiveRecording(recorder: AudioRecorder, uri: string): ActiveReco
   };
 }
 
-export const deviceRecorder: Recorder = {
-  async startRecording() {
+async function startRecording(): Promise<ActiveRecording> {
     await setAudioMode('recording');
     // Unlike `prepareToRecordAsync`, the constructor takes the platform's options at the top level.
     const platformOptions = Platform.OS === 'ios' ? RECORDING_OPTIONS.ios : RECORDING_OPTIONS.android;
@@ -94,5 +95,21 @@ export const deviceRecorder: Recorder = {
       recorder.release();
       throw error;
     }
-  },
-};
+}
+
+/** The screen stays on during a recording, because the automatic lock would end it. */
+export function createDeviceRecorder(logError: (error: unknown) => void): Recorder {
+  return {
+    async startRecording() {
+      const recording = await startRecording();
+      activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(logError);
+      return {
+        ...recording,
+        stopRecording() {
+          deactivateKeepAwake(KEEP_AWAKE_TAG).catch(logError);
+          return recording.stopRecording();
+        },
+      };
+    },
+  };
+}
