@@ -18,6 +18,8 @@ interface ListItemPickerSheetProps {
   /** Also called before `onSelect`. */
   onClose: () => void;
   title?: string;
+  /** Names the row that clears the field. */
+  clearLabel?: string;
 }
 
 /** Chooses one item of a list, or adds the search text to that list and chooses it. */
@@ -27,9 +29,10 @@ export function ListItemPickerSheet({
   onSelect,
   onClose,
   title = LIST_KIND_LABELS[kind].title,
+  clearLabel = `No ${LIST_KIND_LABELS[kind].singular}`,
 }: ListItemPickerSheetProps): ReactElement {
   const items = getItemsOfKind(useListItems(), kind);
-  const { singular, plural } = LIST_KIND_LABELS[kind];
+  const { plural } = LIST_KIND_LABELS[kind];
 
   function selectItem(id: string | null): void {
     onClose();
@@ -47,7 +50,7 @@ export function ListItemPickerSheet({
     description: item.isDone ? 'Counts as done' : undefined,
   }));
   if (selectedId !== null)
-    options.unshift({ value: null, label: `No ${singular}`, dotColor: colors.borderStrong });
+    options.unshift({ value: null, label: clearLabel, dotColor: colors.borderStrong });
 
   return (
     <OptionSheet

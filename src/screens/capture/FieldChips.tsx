@@ -100,6 +100,7 @@ export function FieldChips({ selectedVisitId, pinnedValues }: FieldChipsProps): 
         <ListItemPickerSheet
           kind={openSheet}
           title={`Pin ${LIST_KIND_LABELS[openSheet].singular} for the next findings`}
+          clearLabel="Remove the pin"
           selectedId={pinnedValues[getListField(openSheet)] ?? null}
           onSelect={(itemId) => pinField({ selectedVisitId, field: getListField(openSheet), itemId })}
           onClose={() => setOpenSheet(null)}

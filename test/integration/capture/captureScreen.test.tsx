@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { getDraft } from '../../../src/db/queries/drafts';
+import { setPinnedField } from '../../../src/services/capture/captureTarget';
 import { createListItem } from '../../../src/services/lists/editListItems';
 import { changeSettings } from '../../../src/services/settings/changeSettings';
 import { createVisit } from '../../../src/services/visits/createVisit';
@@ -139,6 +140,17 @@ test('the chosen visit, a pin and Critical reach the finding, and the note clear
     { visitId: visit.id, areaId: hallway.id, priority: 'critical' },
   ]);
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('');
+});
+
+test('a pin can be removed', async () => {
+  const hallway = await createListItem(context, 'area', { name: 'Hallway' });
+  await setPinnedField(context, { field: 'areaId', itemId: hallway.id });
+  await openCapture();
+
+  await pressButton('Pinned area, Hallway');
+  fireEvent.press(await screen.findByRole('radio', { name: 'Remove the pin' }));
+
+  await waitFor(() => expect(screen.queryByLabelText('Pinned area, Hallway')).toBeNull());
 });
 
 test('a draft photo can be removed', async () => {
