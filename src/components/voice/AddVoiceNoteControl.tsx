@@ -13,6 +13,7 @@ import { storeAudioFile, type FinishedRecording } from '../../services/media/sto
 import { addVoiceNote } from '../../services/voice/editVoiceNotes';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
+import { DiscardChangesGuard } from '../ui/DiscardChangesGuard';
 import { RecordingMeter } from './RecordingMeter';
 
 /** Records a voice note for a saved finding. It starts and stops by tap, because a hold would fight the scroll view. */
@@ -38,11 +39,14 @@ export function AddVoiceNoteControl({ findingId }: { findingId: string }): React
 
   if (storage.isError && !(storage.error instanceof AppError)) {
     return (
+<>
       <Banner
         tone="error"
         message="The voice note isn’t stored yet. Free up some space before you leave this finding."
         action={{ label: 'Try again', onPress: () => storage.mutate(storage.variables) }}
       />
+<DiscardChangesGuard hasChanges message="The voice note isn’t stored yet." />
+</>
     );
   }
   return (

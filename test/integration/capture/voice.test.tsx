@@ -152,6 +152,20 @@ describe('on Finding Detail', () => {
     );
   });
 
+  test('full disk: leaving with a voice note that is not stored asks first', async () => {
+    await openFinding();
+    await pressButton('Record voice note');
+    act(() => context.clock.advanceTime(4000));
+    context.disk.setFileWritesFailing(true);
+    await pressButton('Stop recording');
+    await screen.findByRole('button', { name: 'Try again' });
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+    expect(context.takeLoggedErrors()).toHaveLength(1);
+  });
+
   test('an edited transcript saves by itself', async () => {
     await openFinding(5);
 
