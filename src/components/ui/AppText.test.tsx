@@ -1,10 +1,10 @@
 import { render, screen } from '@testing-library/react-native';
-import { I18nManager } from 'react-native';
+import { I18nManager, StyleSheet } from 'react-native';
 
 import { AppText } from './AppText';
 
 test.each([
-  { text: 'Cracked tile', isRTL: false, textAlign: 'left' },
+  { text: 'Cracked tile', isRTL: false, textAlign: undefined },
   { text: '3 بلاط مكسور', isRTL: false, textAlign: 'right' },
   { text: '3 بلاط مكسور', isRTL: true, textAlign: 'left' },
 ] as const)('$text has textAlign $textAlign when isRTL is $isRTL', ({ text, isRTL, textAlign }) => {
@@ -12,5 +12,5 @@ test.each([
 
   render(<AppText>{text}</AppText>);
 
-  expect(screen.getByText(text)).toHaveStyle({ textAlign });
+  expect(StyleSheet.flatten(screen.getByText(text).props.style)).toMatchObject({ textAlign });
 });

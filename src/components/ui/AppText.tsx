@@ -14,11 +14,13 @@ interface AppTextProps extends TextProps {
  * Aligns right-to-left text to the right, and other text to the start of the layout. React Native
  * does not align by script, and swaps `left` and `right` in a right-to-left layout.
  */
-function getNaturalAlignment(children: ReactNode): 'left' | 'right' {
+function getNaturalAlignment(children: ReactNode): 'left' | 'right' | undefined {
+  if (I18nManager.isRTL) return 'left';
   const text = Children.toArray(children)
     .filter((child) => typeof child === 'string')
     .join('');
-  return !I18nManager.isRTL && isRightToLeft(text) ? 'right' : 'left';
+  // A nested text must inherit its parent's alignment: the first span decides for the whole paragraph.
+  return isRightToLeft(text) ? 'right' : undefined;
 }
 
 export function AppText({
