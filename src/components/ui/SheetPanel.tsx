@@ -1,13 +1,6 @@
 import X from 'lucide-react-native/icons/x';
-import { use, useEffect, type ReactElement, type ReactNode } from 'react';
-import {
-  AccessibilityInfo,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
   Easing,
@@ -21,7 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, contentColumn, radii, spacing } from '../../constants/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { LayerContext } from './layerContext';
+import { useAnnouncement } from './useAnnouncement';
 import { useBackButton } from './useBackButton';
 
 const EXIT_ANIMATION = SlideOutDown.duration(180);
@@ -40,17 +33,13 @@ export interface SheetProps {
 export function SheetPanel({ title, onClose, children, footer, layout = 'form' }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const isLayerActive = use(LayerContext) === 'active';
   const offset = useSharedValue(height / 2);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
   useEffect(() => {
     offset.set(withTiming(0, { duration: 220, easing: Easing.out(Easing.cubic) }));
   }, [offset]);
-  // A title can hold the user's text, which must not be spoken while the app is locked.
-  useEffect(() => {
-    if (isLayerActive) AccessibilityInfo.announceForAccessibility(title);
-  }, [title, isLayerActive]);
+  useAnnouncement(title);
   useBackButton(onClose);
 
   return (

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii } from '../../constants/theme';
 import { AppText } from './AppText';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
+import { useAnnouncement } from './useAnnouncement';
 
 interface TextFieldProps extends AppTextInputProps {
   error?: string | null;
@@ -20,6 +21,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       {!isLabelHidden && <AppText variant="captionMedium">{inputProps.label}</AppText>}
@@ -42,7 +44,7 @@ export function TextField({
         ]}
       />
       {error ? (
-        <AppText role="alert" aria-live="polite" variant="caption" color="critical">
+        <AppText role="alert" variant="caption" color="critical">
           {error}
         </AppText>
       ) : (

@@ -5,6 +5,7 @@ import { PURCHASE_MESSAGES } from '../../components/billing/purchaseMessages';
 import { AppText } from '../../components/ui/AppText';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
+import { useAnnouncement } from '../../components/ui/useAnnouncement';
 import { colors, radii, spacing } from '../../constants/theme';
 import { STORE_UNAVAILABLE_MESSAGE } from '../../domain/billingErrors';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -12,6 +13,8 @@ import { useProduct } from '../../hooks/useProduct';
 import { useServiceMutation } from '../../hooks/useServiceMutation';
 import { useToast } from '../../hooks/useToast';
 import { purchasePro, restorePurchases } from '../../services/billing/subscription';
+
+const UNAVAILABLE_NOTICE = { message: STORE_UNAVAILABLE_MESSAGE, tone: 'error' } as const;
 
 export function PurchasePanel({ onSuccess }: { onSuccess: () => void }): ReactElement {
   const navigation = useAppNavigation();
@@ -31,6 +34,11 @@ export function PurchasePanel({ onSuccess }: { onSuccess: () => void }): ReactEl
   );
   const pendingAction = request.isPending ? request.variables : null;
   const isProductUnavailable = product.data === undefined && !product.isFetching;
+  const notice =
+    isProductUnavailable || request.isError
+      ? UNAVAILABLE_NOTICE
+      : request.data && PURCHASE_MESSAGES[request.data];
+  useAnnouncement(notice?.message);
 
   function retryProduct(): void {
     request.reset();
@@ -39,11 +47,7 @@ export function PurchasePanel({ onSuccess }: { onSuccess: () => void }): ReactEl
 
   return (
     <>
-      {isProductUnavailable || request.isError ? (
-        <Banner tone="error" message={STORE_UNAVAILABLE_MESSAGE} />
-      ) : (
-        request.data && <Banner {...PURCHASE_MESSAGES[request.data]} />
-      )}
+      {notice && <Banner {...notice} />}
       {isProductUnavailable ? (
         <Button label="Try again" onPress={retryProduct} />
       ) : (

@@ -8,7 +8,7 @@ export interface PaywallText {
 
 /** Both stores require the Paywall to state how a subscription renews and how to cancel it. */
 export const RENEWAL_NOTICE =
-  'Renews automatically each year unless you cancel in your app store 24 hours before.';
+  'Renews automatically each year. Cancel in your app store at least 24 hours before.';
 
 const GENERAL_TEXT: PaywallText = {
   title: 'Do more with Snagwren Pro',
