@@ -49,8 +49,7 @@ export function ListItemPickerSheet({
     dotColor: item.color,
     description: item.isDone ? 'Counts as done' : undefined,
   }));
-  if (selectedId !== null)
-    options.unshift({ value: null, label: clearLabel, dotColor: colors.borderStrong });
+  if (selectedId !== null) options.unshift({ value: null, label: clearLabel, dotColor: colors.borderStrong });
 
   return (
     <OptionSheet

@@ -39,14 +39,14 @@ export function AddVoiceNoteControl({ findingId }: { findingId: string }): React
 
   if (storage.isError && !(storage.error instanceof AppError)) {
     return (
-<>
-      <Banner
-        tone="error"
-        message="The voice note isn’t stored yet. Free up some space before you leave this finding."
-        action={{ label: 'Try again', onPress: () => storage.mutate(storage.variables) }}
-      />
-<DiscardChangesGuard hasChanges message="The voice note isn’t stored yet." />
-</>
+      <>
+        <Banner
+          tone="error"
+          message="The voice note isn’t stored yet. Free up some space before you leave this finding."
+          action={{ label: 'Try again', onPress: () => storage.mutate(storage.variables) }}
+        />
+        <DiscardChangesGuard hasChanges message="The voice note isn’t stored yet." />
+      </>
     );
   }
   return (

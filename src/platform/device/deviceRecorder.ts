@@ -79,22 +79,22 @@ function createActiveRecording(recorder: AudioRecorder, uri: string): ActiveReco
 }
 
 async function startRecording(): Promise<ActiveRecording> {
-    await setAudioMode('recording');
-    // Unlike `prepareToRecordAsync`, the constructor takes the platform's options at the top level.
-    const platformOptions = Platform.OS === 'ios' ? RECORDING_OPTIONS.ios : RECORDING_OPTIONS.android;
-    const recorder = new AudioModule.AudioRecorder({ ...RECORDING_OPTIONS, ...platformOptions });
-    try {
-      await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
-      const { uri } = recorder;
-      if (!uri) throw new Error('The prepared recorder has no uri');
-      recorder.record();
-      // iOS ignores the result of its own `record`, which fails during a call.
-      if (!recorder.isRecording) throw new Error(`The recorder for "${uri}" did not start`);
-      return createActiveRecording(recorder, uri);
-    } catch (error) {
-      recorder.release();
-      throw error;
-    }
+  await setAudioMode('recording');
+  // Unlike `prepareToRecordAsync`, the constructor takes the platform's options at the top level.
+  const platformOptions = Platform.OS === 'ios' ? RECORDING_OPTIONS.ios : RECORDING_OPTIONS.android;
+  const recorder = new AudioModule.AudioRecorder({ ...RECORDING_OPTIONS, ...platformOptions });
+  try {
+    await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
+    const { uri } = recorder;
+    if (!uri) throw new Error('The prepared recorder has no uri');
+    recorder.record();
+    // iOS ignores the result of its own `record`, which fails during a call.
+    if (!recorder.isRecording) throw new Error(`The recorder for "${uri}" did not start`);
+    return createActiveRecording(recorder, uri);
+  } catch (error) {
+    recorder.release();
+    throw error;
+  }
 }
 
 /** The screen stays on during a recording, because the automatic lock would end it. */
