@@ -1,7 +1,9 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { LIST_KIND_LABELS } from '../../constants/listKindLabels';
+import { spacing } from '../../constants/theme';
 import { formatCount } from '../../domain/formatQuantities';
 import { getListField, LIST_KINDS, type ListKind } from '../../domain/records';
 import type { FindingSelection } from '../../hooks/useFindingSelection';
@@ -40,6 +42,7 @@ export function SelectionFooter({ selection }: { selection: FindingSelection }):
         />
         <Button
           label="Mark reviewed"
+          style={styles.markReviewed}
           disabled={isDisabled}
           onPress={() => markReviewed(findingIds, subject, selection.endSelection)}
         />
@@ -77,3 +80,7 @@ export function SelectionFooter({ selection }: { selection: FindingSelection }):
     </Footer>
   );
 }
+
+const styles = StyleSheet.create({
+  markReviewed: { paddingHorizontal: spacing.sm },
+});

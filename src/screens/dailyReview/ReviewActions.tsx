@@ -2,6 +2,7 @@ import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/ui/Button';
 import { ButtonRow } from '../../components/ui/ButtonRow';
@@ -41,6 +42,7 @@ export function ReviewActions({
           variant="secondary"
           disabled={disabled}
           onPress={snoozeFinding}
+          style={styles.snooze}
         />
         <Button
           label="Edit"
@@ -59,3 +61,8 @@ export function ReviewActions({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps the label on one line at a width of 320 points.
+  snooze: { gap: 6, paddingHorizontal: 2 },
+});

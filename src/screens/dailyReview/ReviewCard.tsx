@@ -5,7 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { FindingFieldSheet } from '../../components/findings/FindingFieldSheet';
 import { FindingPageCard } from '../../components/findings/FindingPageCard';
 import { getReasonBadges } from '../../components/findings/reasonBadges';
+import { StatusBadge } from '../../components/findings/StatusBadge';
 import { DueBadge } from '../../components/followUp/DueBadge';
+import { AppPressable } from '../../components/ui/AppPressable';
 import { Badge } from '../../components/ui/Badge';
 import { Chip } from '../../components/ui/Chip';
 import { ScrollBody } from '../../components/ui/ScrollBody';
@@ -20,6 +22,8 @@ export function ReviewCard({ finding }: { finding: FindingSummary }): ReactEleme
   const listItems = useListItems();
   const dueState = useDueState(finding, listItems);
   const [openKind, setOpenKind] = useState<ListKind | null>(null);
+  const status = listItems.find(({ id }) => id === finding.statusId);
+  const chipKinds = LIST_KINDS.filter((kind) => kind !== 'status' || status === undefined);
   // A missing field is shown by its chip.
   const reasonBadges = finding.needsReview
     ? getReasonBadges(finding, listItems).filter(({ tone }) => tone !== 'add')
@@ -28,6 +32,15 @@ export function ReviewCard({ finding }: { finding: FindingSummary }): ReactEleme
   const badges = (
     <>
       {dueState && <DueBadge dueState={dueState} />}
+      {status && (
+        <AppPressable
+          label={`Status, ${status.name}`}
+          onPress={() => setOpenKind('status')}
+          style={styles.status}
+        >
+          <StatusBadge status={status} />
+        </AppPressable>
+      )}
       {reasonBadges.map(({ label, tone, icon }) => (
         <Badge key={label} label={label} tone={tone} icon={icon} />
       ))}
@@ -38,7 +51,7 @@ export function ReviewCard({ finding }: { finding: FindingSummary }): ReactEleme
     <ScrollBody>
       <FindingPageCard finding={finding} badges={badges}>
         <View style={styles.chips}>
-          {LIST_KINDS.map((kind) => {
+          {chipKinds.map((kind) => {
             const { title, singular } = LIST_KIND_LABELS[kind];
             const item = listItems.find(({ id }) => id === finding[getListField(kind)]);
             const openPicker = (): void => setOpenKind(kind);
@@ -69,5 +82,7 @@ export function ReviewCard({ finding }: { finding: FindingSummary }): ReactEleme
 }
 
 const styles = StyleSheet.create({
+  // The negative margin fits a full-size touch target into the line of badges.
+  status: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%', marginVertical: -13 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

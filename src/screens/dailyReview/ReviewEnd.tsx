@@ -20,7 +20,7 @@ export function ReviewEnd({ handledCount }: { handledCount: number }): ReactElem
         icon={CircleCheck}
         tone="done"
         message={handledCount > 0 ? 'That’s all for today.' : 'Nothing to review today.'}
-        detail={sentences.filter(Boolean).join(' ')}
+        detail={sentences.filter(Boolean).join('\n')}
       />
     </ScrollBody>
   );

@@ -17,7 +17,11 @@ function formatCounts({ todayCount, overdueCount, snoozedCount }: DailyReviewCou
     overdueCount > 0 && `${formatNumber(overdueCount)} overdue`,
     snoozedCount > 0 && `${formatNumber(snoozedCount)} back from snooze`,
   ];
-  return parts.filter(Boolean).join(' · ') || 'Nothing left for today';
+  // No-break spaces keep each count with its words.
+  return (
+    parts.flatMap((part) => (part ? part.replaceAll(' ', '\u00A0') : [])).join(' · ') ||
+    'Nothing left for today'
+  );
 }
 
 export function DailyReviewCard(): ReactElement | null {
