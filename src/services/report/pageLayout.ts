@@ -10,6 +10,7 @@ export const PAGE_MARGINS: PageMargins = { top: 40, right: 40, bottom: 52, left:
 const PIXELS_PER_POINT = 96 / 72;
 /** Room for a finding's title, details and one line of text, and its share of a section bar. */
 const FINDING_TEXT_HEIGHT = 100;
+const MIN_PHOTO_SCALE = 0.75;
 
 export const LOGO_BOUNDS: Size = { width: 180, height: 52 };
 export const SIGNATURE_BOUNDS: Size = { width: 240, height: 72 };
@@ -27,6 +28,15 @@ export function getContentSize(paperSize: PaperSize): Size {
 export function getPhotoRowBounds(paperSize: PaperSize): Size {
   const { width, height } = getContentSize(paperSize);
   return { width, height: Math.floor(height / 3) - FINDING_TEXT_HEIGHT };
+}
+
+/**
+ * Lowers a finding's photos so that it still takes a third of a page with `textHeight` pixels of text. Text
+ * that would make them too small leaves them at full size.
+ */
+export function shrinkPhotoRowBounds(bounds: Size, textHeight: number): Size {
+  const height = Math.min(bounds.height, bounds.height + FINDING_TEXT_HEIGHT - textHeight);
+  return height >= bounds.height * MIN_PHOTO_SCALE ? { ...bounds, height } : bounds;
 }
 
 export function getToneColors(tone: ReportTone): { text: string; tint: string; stripe: string } {

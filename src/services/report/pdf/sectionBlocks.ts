@@ -8,6 +8,7 @@ import {
   type ReportParagraph,
   type SectionContent,
 } from '../../../domain/report/reportModel';
+import { shrinkPhotoRowBounds } from '../pageLayout';
 import {
   createBlock,
   escapeHtml,
@@ -24,6 +25,8 @@ import {
 const MAX_UNBROKEN_TEXT_HEIGHT = 220;
 const NUMBER_WIDTH = 48;
 const BADGE_WIDTH = 84;
+/** The gaps above and below a row of photos, and room for a one-line reference on the same page. */
+const FINDING_PADDING = 33;
 
 function createHead({ number, title, badges, details }: ReportFinding, width: number): HtmlBlock {
   const titleLineCount = estimateLineCount(title, 15.5, width - NUMBER_WIDTH - BADGE_WIDTH * badges.length);
@@ -82,9 +85,13 @@ function appendDivider(block: HtmlBlock): HtmlBlock {
 
 /** `lead` is the section bar above a first finding, which must stay on its page. */
 function createFindingBlocks(finding: ReportFinding, lead: HtmlBlock[], bounds: Size): HtmlBlock[] {
-  const heading = [...lead, createHead(finding, bounds.width)];
+  const head = createHead(finding, bounds.width);
+  const heading = [...lead, head];
   const text = createText(finding.paragraphs, bounds.width);
-  const rows = arrangePhotoRows(finding, bounds);
+  const rows = arrangePhotoRows(
+    finding,
+    shrinkPhotoRowBounds(bounds, head.height + text.height + FINDING_PADDING),
+  );
   const blocks =
     text.height <= MAX_UNBROKEN_TEXT_HEIGHT
       ? [
