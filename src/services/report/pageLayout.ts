@@ -46,6 +46,6 @@ export function getToneColors(tone: ReportTone): { text: string; tint: string; s
 
 /** Returns the widths of the overview's columns. The finding's title takes what the others leave. */
 export function getOverviewColumnWidths(contentWidth: number): number[] {
-  const [number, area, owner, due, status] = [50, 102, 100, 62, 108];
+  const [number, area, owner, due, status] = [50, 100, 96, 60, 118];
   return [number, area, contentWidth - (number + area + owner + due + status), owner, due, status];
 }

@@ -88,10 +88,12 @@ function createFindingBlocks(finding: ReportFinding, lead: HtmlBlock[], bounds: 
   const head = createHead(finding, bounds.width);
   const heading = [...lead, head];
   const text = createText(finding.paragraphs, bounds.width);
-  const rows = arrangePhotoRows(
-    finding,
-    shrinkPhotoRowBounds(bounds, head.height + text.height + FINDING_PADDING),
-  );
+  // Before and after photos are compared in detail, so they keep their size.
+  const rowBounds =
+    finding.afterPhotos.length > 0
+      ? bounds
+      : shrinkPhotoRowBounds(bounds, head.height + text.height + FINDING_PADDING);
+  const rows = arrangePhotoRows(finding, rowBounds);
   const blocks =
     text.height <= MAX_UNBROKEN_TEXT_HEIGHT
       ? [
