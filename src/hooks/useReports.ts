@@ -1,28 +1,37 @@
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
+import type { Connection } from '../db/Database';
 import { getLiveRecord } from '../db/queries/records';
-import { FINDING_GROUP_TABLES, getFindingGroups } from '../db/queries/reportFindings';
+import { FINDING_GROUP_TABLES, getFindingGroups, getPhotoGroups } from '../db/queries/reportFindings';
 import { getReportTemplates } from '../db/queries/reportTemplates';
 import { REPORT_PROFILE_ID, type ReportProfile, type ReportTemplate } from '../domain/records';
-import type { FindingGroup } from '../domain/report/reportCounts';
+import type { FindingGroup, PhotoGroup } from '../domain/report/reportCounts';
 import type { ReportSelection } from '../domain/report/reportRequest';
 import type { SavedReport } from '../domain/report/savedReport';
 import { shareReport } from '../services/report/savedReports';
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { useServiceMutation } from './useServiceMutation';
 
-export function useFindingGroups({
-  scope,
-  areaIds,
-  ownerIds,
-}: ReportSelection): UseQueryResult<FindingGroup[]> {
+function useGroups<Group>(
+  name: string,
+  getGroups: (connection: Connection, selection: ReportSelection, now: number) => Promise<Group[]>,
+  { scope, areaIds, ownerIds }: ReportSelection,
+): UseQueryResult<Group[]> {
   const selection = { scope, areaIds, ownerIds };
   return useDatabaseQuery({
-    queryKey: ['findingGroups', selection],
+    queryKey: [name, selection],
     tables: FINDING_GROUP_TABLES,
-    query: (connection, now) => getFindingGroups(connection, selection, now),
+    query: (connection, now) => getGroups(connection, selection, now),
     keepsPreviousData: true,
   });
+}
+
+export function useFindingGroups(selection: ReportSelection): UseQueryResult<FindingGroup[]> {
+  return useGroups('findingGroups', getFindingGroups, selection);
+}
+
+export function usePhotoGroups(selection: ReportSelection): UseQueryResult<PhotoGroup[]> {
+  return useGroups('photoGroups', getPhotoGroups, selection);
 }
 
 export function useReportTemplates(): UseQueryResult<ReportTemplate[]> {

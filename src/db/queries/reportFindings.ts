@@ -3,8 +3,9 @@ import { and, between, count, eq, isNull, lte, or, sql, type SQL } from 'drizzle
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { ReinspectionResult } from '../../domain/records';
-import type { FindingGroup } from '../../domain/report/reportCounts';
+import type { FindingGroup, PhotoGroup } from '../../domain/report/reportCounts';
 import type { ReportScope, ReportSelection } from '../../domain/report/reportRequest';
+import type { SectionFlags } from '../../domain/report/sections';
 import { countWhere, isOneOf } from '../conditions';
 import type { Connection, TableName } from '../Database';
 import { findings, photos, reinspectionResults, visits } from '../schema';
@@ -87,12 +88,37 @@ export function getReportedResults(
   });
 }
 
+function selectFlags(now: number): Record<keyof SectionFlags, SQL<boolean>> {
+  return {
+    isCritical: sql`${IS_CRITICAL}`.mapWith(Boolean),
+    isDone: sql`${IS_DONE}`.mapWith(Boolean),
+    isDueInFuture: sql`coalesce(${findings.dueAt} > ${now}, 0)`.mapWith(Boolean),
+  };
+}
+
 /** Counts in one pass. Choosing sections or a format then needs no further query. */
 export function getFindingGroups(
   connection: Connection,
   selection: ReportSelection,
   now: number,
 ): Promise<FindingGroup[]> {
+  return connection
+    .select({
+      ...selectFlags(now),
+      findingCount: count(),
+      inboxCount: countWhere(eq(findings.needsReview, true)),
+    })
+    .from(findings)
+    .where(isSelected(selection))
+    .groupBy(sql`1, 2, 3`);
+}
+
+/** Apart from `getFindingGroups`, so that the section counts do not wait for a lookup for each finding. */
+export function getPhotoGroups(
+  connection: Connection,
+  selection: ReportSelection,
+  now: number,
+): Promise<PhotoGroup[]> {
   const isReportedPhoto = and(
     eq(photos.findingId, findings.id),
     isNull(photos.deletedAt),
@@ -104,11 +130,7 @@ export function getFindingGroups(
   );
   return connection
     .select({
-      isCritical: sql`${IS_CRITICAL}`.mapWith(Boolean),
-      isDone: sql`${IS_DONE}`.mapWith(Boolean),
-      isDueInFuture: sql`coalesce(${findings.dueAt} > ${now}, 0)`.mapWith(Boolean),
-      findingCount: count(),
-      inboxCount: countWhere(eq(findings.needsReview, true)),
+      ...selectFlags(now),
       photoCount: sql<number>`sum((select count(*) from ${photos} where ${isReportedPhoto}))`,
     })
     .from(findings)

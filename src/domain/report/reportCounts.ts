@@ -6,6 +6,9 @@ import { isInAnySection, isInSection, type SectionFlags } from './sections';
 export interface FindingGroup extends SectionFlags {
   findingCount: number;
   inboxCount: number;
+}
+
+export interface PhotoGroup extends SectionFlags {
   photoCount: number;
 }
 
@@ -37,20 +40,21 @@ export function estimateFileSize(
   return base + findingCount * perFinding + photoCount * BYTES_PER_PHOTO[photoQuality];
 }
 
-function sumField(
-  groups: readonly FindingGroup[],
-  field: 'findingCount' | 'inboxCount' | 'photoCount',
-): number {
+function sumField<Field extends string>(groups: readonly Record<Field, number>[], field: Field): number {
   return groups.reduce((total, group) => total + group[field], 0);
 }
 
 export function getReportCounts(
   groups: readonly FindingGroup[],
+  photoGroups: readonly PhotoGroup[],
   { sections, format, photoQuality }: Pick<ReportRequest, 'sections' | 'format' | 'photoQuality'>,
 ): ReportCounts {
   const includedGroups = groups.filter((group) => format === 'csv' || isInAnySection(group, sections));
   const findingCount = sumField(includedGroups, 'findingCount');
-  const photoCount = format === 'csv' ? 0 : sumField(includedGroups, 'photoCount');
+  const photoCount = sumField(
+    photoGroups.filter((group) => format !== 'csv' && isInAnySection(group, sections)),
+    'photoCount',
+  );
   const sectionCounts = REPORT_SECTIONS.map((section) => [
     section,
     sumField(

@@ -12,7 +12,7 @@ import {
   type ReportRequest,
   type ReportScope,
 } from '../../domain/report/reportRequest';
-import { useFindingGroups } from '../../hooks/useReports';
+import { useFindingGroups, usePhotoGroups } from '../../hooks/useReports';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { FormatControls } from './FormatControls';
 import { GenerateFooter } from './GenerateFooter';
@@ -41,22 +41,26 @@ export function ReportBuilder({ defaultVisitId }: { defaultVisitId: string }): R
   if (needsPro && getRequiredFeatures(request).length > 0) setChoices({ sections: request.sections });
 
   const groups = useFindingGroups(request);
-  const counts = groups.data ? getReportCounts(groups.data, request) : null;
+  const photoGroups = usePhotoGroups(request);
+  const counts = groups.data ? getReportCounts(groups.data, photoGroups.data ?? [], request) : null;
   const requestProps = {
     request,
     onChange: (changes: Partial<ReportRequest>) => setChoices((current) => ({ ...current, ...changes })),
   };
 
   return (
-    <Screen footer={<GenerateFooter request={request} counts={counts} />}>
+    <Screen footer={<GenerateFooter request={request} counts={photoGroups.data ? counts : null} />}>
       <ScreenHeader title="New report" />
       <ScrollBody>
         <ScopeControls {...requestProps} defaultScope={defaultScope} />
-        {groups.isError && (
+        {(groups.isError || photoGroups.isError) && (
           <Banner
             tone="error"
             message="Couldn’t count the findings."
-            action={{ label: 'Try again', onPress: () => void groups.refetch() }}
+            action={{
+              label: 'Try again',
+              onPress: () => void Promise.all([groups.refetch(), photoGroups.refetch()]),
+            }}
           />
         )}
         <SectionControls {...requestProps} counts={counts} />

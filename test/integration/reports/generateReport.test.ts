@@ -2,15 +2,13 @@ import { basename } from 'node:path';
 
 import { LIMITS } from '../../../src/constants/limits';
 import { putRecords } from '../../../src/db/queries/records';
-import { getFindingGroups } from '../../../src/db/queries/reportFindings';
 import { getSavedReports } from '../../../src/db/queries/savedReports';
-import { getReportCounts } from '../../../src/domain/report/reportCounts';
 import type { ReportRequest } from '../../../src/domain/report/reportRequest';
 import { generateReport } from '../../../src/services/report/generateReport';
 import { shareReport } from '../../../src/services/report/savedReports';
 import { createTestContext, type TestContext } from '../../support/createTestContext';
 import { buildReportRequest, insertFinding, insertVisit } from '../../support/reportFixtures';
-import { createProContext, DAY_MS, generateCsvRows } from './support';
+import { createProContext, DAY_MS, generateCsvRows, readCounts } from './support';
 
 async function getLeftovers({ database, fileStore }: TestContext): Promise<unknown[]> {
   return [
@@ -76,9 +74,9 @@ test('the Builder counts sections, photos, omitted findings and the Inbox', asyn
   await insertFinding(context, 3, { statusId: 'Done', photos: [{}] });
   const request = buildReportRequest({ sections: ['critical', 'open'] });
 
-  const groups = await context.database.read((connection) => getFindingGroups(connection, request, now));
+  const counts = await readCounts(context, request);
 
-  expect(getReportCounts(groups, request)).toMatchObject({
+  expect(counts).toMatchObject({
     bySection: { critical: 1, open: 2, completed: 1, followUp: 1 },
     findingCount: 2,
     photoCount: 2,

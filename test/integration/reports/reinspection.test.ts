@@ -1,6 +1,4 @@
-import { getFindingGroups } from '../../../src/db/queries/reportFindings';
 import { createLastDaysRange } from '../../../src/domain/report/dateRanges';
-import { getReportCounts } from '../../../src/domain/report/reportCounts';
 import type { TestContext } from '../../support/createTestContext';
 import { readWord } from '../../support/readWord';
 import {
@@ -11,7 +9,14 @@ import {
   insertVisit,
   VISIT_ID,
 } from '../../support/reportFixtures';
-import { createProContext, DAY_MS, DOCUMENT_FORMATS, generateCsvRows, generateText } from './support';
+import {
+  createProContext,
+  DAY_MS,
+  DOCUMENT_FORMATS,
+  generateCsvRows,
+  generateText,
+  readCounts,
+} from './support';
 
 const scope = { type: 'visit', visitId: 'second' } as const;
 
@@ -56,10 +61,10 @@ test.each([
     const context = await seedReinspection();
     const request = buildReportRequest({ format: 'docx', scope: { type: 'visit', visitId } });
 
-    const groups = await context.database.read((connection) => getFindingGroups(connection, request, 0));
+    const counts = await readCounts(context, request);
     const { html, images } = await readWord(await generateReportFile(context, request));
 
-    expect(getReportCounts(groups, request)).toMatchObject({ findingCount, photoCount });
+    expect(counts).toMatchObject({ findingCount, photoCount });
     expect([html.match(/<h2>/g)?.length, images.length]).toEqual([findingCount, photoCount]);
   },
 );

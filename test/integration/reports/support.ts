@@ -3,7 +3,9 @@ import { readFile } from 'node:fs/promises';
 import { parse } from 'csv-parse/sync';
 
 import { grantPro } from '../../../dev/billing.fake';
+import { getFindingGroups, getPhotoGroups } from '../../../src/db/queries/reportFindings';
 import type { Visit } from '../../../src/domain/records';
+import { getReportCounts, type ReportCounts } from '../../../src/domain/report/reportCounts';
 import type { ReportRequest } from '../../../src/domain/report/reportRequest';
 import { createTestContext, type TestContext } from '../../support/createTestContext';
 import { readPdfText } from '../../support/readPdf';
@@ -36,4 +38,16 @@ export async function generateCsvRows(
 ): Promise<Record<string, string>[]> {
   const path = await generateReportFile(context, { ...overrides, format: 'csv' });
   return parse<Record<string, string>>(await readFile(path), { bom: true, columns: true });
+}
+
+/** Returns the counts that the Builder shows for `request`. */
+export function readCounts({ database, clock }: TestContext, request: ReportRequest): Promise<ReportCounts> {
+  const now = clock.getTime();
+  return database.read(async (connection) =>
+    getReportCounts(
+      await getFindingGroups(connection, request, now),
+      await getPhotoGroups(connection, request, now),
+      request,
+    ),
+  );
 }
