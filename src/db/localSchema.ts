@@ -2,7 +2,7 @@
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { Draft, PinnedFields } from '../domain/draft';
-import { REPORT_FORMATS, type Shape } from '../domain/records';
+import { REPORT_FORMATS } from '../domain/records';
 import { PURGE_KINDS } from '../domain/retention';
 
 /** The primary key of the one row in `settings` and in `drafts`. */
@@ -41,16 +41,24 @@ export const savedReports = sqliteTable('saved_reports', {
   createdAt: integer().notNull(),
 });
 
-/** Local: one row for each thumbnail and report copy on disk, with what they were rendered from. */
+/** Local: one row for each thumbnail and report copy on disk, with the path of their original. */
 export const derivedImages = sqliteTable(
   'derived_images',
   {
     key: text().primaryKey(),
     filePath: text().notNull(),
-    shapes: text({ mode: 'json' }).$type<Shape[]>().notNull(),
   },
   (table) => [index('derived_images_file_path').on(table.filePath)],
 );
+
+/**
+ * Local: the originals whose derived images may be missing or obsolete. Triggers on `photos` and `annotations`
+ * fill it, and give an entry a new `id` at each change.
+ */
+export const derivedImageQueue = sqliteTable('derived_image_queue', {
+  id: integer().primaryKey({ autoIncrement: true }),
+  filePath: text().notNull().unique(),
+});
 
 /** Local: what the purge job will remove after its grace period. For a file, `id` is its path. */
 export const purgeMarks = sqliteTable(

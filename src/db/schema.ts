@@ -102,6 +102,10 @@ export const findings = sqliteTable(
     index('findings_reminder_at')
       .on(table.reminderAt)
       .where(sql`reminder_at is not null`),
+    index('findings_trashed_at')
+      .on(table.trashedAt)
+      .where(sql`trashed_at is not null`),
+    index('findings_updated_at').on(table.updatedAt),
   ],
 );
 
@@ -123,6 +127,7 @@ export const reinspectionResults = sqliteTable(
   (table) => [
     index('reinspection_results_finding').on(table.findingId),
     index('reinspection_results_visit').on(table.visitId),
+    index('reinspection_results_updated_at').on(table.updatedAt),
   ],
 );
 
@@ -143,6 +148,13 @@ export const photos = sqliteTable(
   (table) => [
     index('photos_finding').on(table.findingId, table.deletedAt, table.reinspectionResultId),
     index('photos_file_path').on(table.filePath),
+    index('photos_result')
+      .on(table.reinspectionResultId)
+      .where(sql`reinspection_result_id is not null`),
+    index('photos_deleted_at')
+      .on(table.deletedAt)
+      .where(sql`deleted_at is not null`),
+    index('photos_updated_at').on(table.updatedAt),
   ],
 );
 
@@ -155,7 +167,10 @@ export const annotations = sqliteTable(
       .references(() => photos.id),
     shapes: text({ mode: 'json' }).$type<Shape[]>().notNull(),
   },
-  (table) => [index('annotations_photo').on(table.photoId)],
+  (table) => [
+    index('annotations_photo').on(table.photoId),
+    index('annotations_updated_at').on(table.updatedAt),
+  ],
 );
 
 export const voiceNotes = sqliteTable(
@@ -175,6 +190,10 @@ export const voiceNotes = sqliteTable(
   (table) => [
     index('voice_notes_finding').on(table.findingId),
     index('voice_notes_file_path').on(table.filePath),
+    index('voice_notes_deleted_at')
+      .on(table.deletedAt)
+      .where(sql`deleted_at is not null`),
+    index('voice_notes_updated_at').on(table.updatedAt),
   ],
 );
 

@@ -1,66 +1,70 @@
-/** The index of stored derived images, which spares the background job a listing of their directory. */
-import { and, desc, eq, isNull, lt, not, notExists, notInArray, sql } from 'drizzle-orm';
+/** The index of stored derived images, and the queue of originals whose images need attention. */
+import { and, desc, eq, inArray, isNull, lt } from 'drizzle-orm';
 
 import { getDerivedImageKey } from '../../domain/derivedImages';
 import type { AnnotatedPhoto } from '../../domain/records';
 import { isOneOf } from '../conditions';
 import type { Connection } from '../Database';
-import { annotations, derivedImages, photos } from '../schema';
+import { annotations, derivedImageQueue, derivedImages, photos } from '../schema';
 import { ANNOTATED_PHOTO_COLUMNS, IS_LIVE_ANNOTATION } from './photos';
 
-const PHOTO_ROW_ID = sql<number>`${photos}.rowid`;
+export type QueuedOriginal = typeof derivedImageQueue.$inferSelect;
 
-const IS_CURRENT_IMAGE = and(
-  eq(derivedImages.filePath, photos.filePath),
-  // The unary plus stops SQLite from joining by `shapes`, which most photos share and so is quadratic.
-  eq(sql`+${derivedImages.shapes}`, ANNOTATED_PHOTO_COLUMNS.shapes),
-);
-
-export async function putDerivedImage(connection: Connection, photo: AnnotatedPhoto): Promise<void> {
-  const { filePath, shapes } = photo;
-  await connection
-    .insert(derivedImages)
-    .values({ key: getDerivedImageKey(photo), filePath, shapes })
-    .onConflictDoUpdate({ target: derivedImages.key, set: { shapes } });
+/** Gives the entry a new ID, as the triggers do. */
+export async function enqueueOriginal(connection: Connection, filePath: string): Promise<void> {
+  await connection.delete(derivedImageQueue).where(eq(derivedImageQueue.filePath, filePath));
+  await connection.insert(derivedImageQueue).values({ filePath });
 }
 
-/** Returns a page of live photos that have no derived images for their current markup, newest row first. */
-export function getUnrenderedPhotos(
+/** Returns a page of the queue, latest change first. */
+export function getQueuedOriginals(
   connection: Connection,
-  beforeRowId: number,
+  beforeId: number,
   limit: number,
-): Promise<(AnnotatedPhoto & { rowId: number })[]> {
-  const currentImages = connection
-    .select({ isFound: sql`1` })
-    .from(derivedImages)
-    .where(IS_CURRENT_IMAGE);
+): Promise<QueuedOriginal[]> {
   return connection
-    .select({ ...ANNOTATED_PHOTO_COLUMNS, rowId: PHOTO_ROW_ID })
-    .from(photos)
-    .leftJoin(annotations, IS_LIVE_ANNOTATION)
-    .where(and(lt(PHOTO_ROW_ID, beforeRowId), isNull(photos.deletedAt), notExists(currentImages)))
-    .orderBy(desc(PHOTO_ROW_ID))
+    .select()
+    .from(derivedImageQueue)
+    .where(lt(derivedImageQueue.id, beforeId))
+    .orderBy(desc(derivedImageQueue.id))
     .limit(limit);
 }
 
-/** Returns keys that are neither in `retainedKeys` nor the current images of a live photo. */
-export async function getUnreferencedImageKeys(
+/** An original that has changed since its entry was read has a new ID, and so stays queued. */
+export async function dequeueOriginals(connection: Connection, ids: number[]): Promise<void> {
+  await connection.delete(derivedImageQueue).where(inArray(derivedImageQueue.id, ids));
+}
+
+/** Returns the live photos whose originals are at `filePaths`. */
+export function getPhotosByPaths(
   connection: Connection,
-  retainedKeys: readonly string[],
-  limit: number,
-): Promise<string[]> {
-  const imageRowId = sql`${derivedImages}.rowid`;
-  const referencedRowIds = connection
-    .select({ imageRowId })
+  filePaths: readonly string[],
+): Promise<AnnotatedPhoto[]> {
+  return connection
+    .select(ANNOTATED_PHOTO_COLUMNS)
     .from(photos)
     .leftJoin(annotations, IS_LIVE_ANNOTATION)
-    .innerJoin(derivedImages, IS_CURRENT_IMAGE)
-    .where(isNull(photos.deletedAt));
+    .where(and(isOneOf(photos.filePath, filePaths), isNull(photos.deletedAt)));
+}
+
+/** Also queues the original, because `photo` may be a draft's or hold markup that has since been replaced. */
+export async function putDerivedImage(connection: Connection, photo: AnnotatedPhoto): Promise<void> {
+  const { filePath } = photo;
+  await connection
+    .insert(derivedImages)
+    .values({ key: getDerivedImageKey(photo), filePath })
+    .onConflictDoNothing();
+  await connection.insert(derivedImageQueue).values({ filePath }).onConflictDoNothing();
+}
+
+export async function getDerivedImageKeys(
+  connection: Connection,
+  filePaths: readonly string[],
+): Promise<string[]> {
   const rows = await connection
     .select({ key: derivedImages.key })
     .from(derivedImages)
-    .where(and(notInArray(imageRowId, referencedRowIds), not(isOneOf(derivedImages.key, retainedKeys))))
-    .limit(limit);
+    .where(isOneOf(derivedImages.filePath, filePaths));
   return rows.map((row) => row.key);
 }
 

@@ -1,3 +1,5 @@
+import { Mutex } from 'async-mutex';
+
 import { hasErrorCode } from '../../domain/errors';
 import type { StoreEntitlement } from '../../platform/Billing';
 import type { BackgroundJob } from '../background/BackgroundJob';
@@ -7,14 +9,16 @@ import { getCacheStatus, setCachedEntitlement, type CacheStatus } from './entitl
 
 export type PurchaseOutcome = 'purchased' | 'restored' | 'cancelled' | 'pending' | 'nothingToRestore';
 
+/** Serializes concurrent answers. The keychain is too slow to wait for inside the database's mutex. */
+const cacheMutex = new Mutex();
+
 /** Caches `answer`, unless `isOutdated` says that the cache holds a later one. */
 async function recordAnswer(
   context: ServiceContext,
   answer: StoreEntitlement,
   isOutdated: (cacheStatus: CacheStatus) => boolean = () => false,
 ): Promise<void> {
-  // The database's mutex serializes concurrent answers.
-  const replacedStatus = await context.database.read(async () => {
+  const replacedStatus = await cacheMutex.runExclusive(async () => {
     const cacheStatus = await getCacheStatus(context);
     if (isOutdated(cacheStatus)) return null;
     await setCachedEntitlement(context, { ...answer, checkedAt: context.clock.getTime() });

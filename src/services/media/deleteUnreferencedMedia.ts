@@ -1,6 +1,6 @@
-import { getUnreferencedPaths } from '../../db/queries/mediaPaths';
 import { forEachYielding } from '../background/forEachYielding';
 import type { ServiceContext } from '../ServiceContext';
+import { findUnreferencedPaths } from './findUnreferencedPaths';
 
 /**
  * Deletes those of `paths` that no record or draft names. The caller holds the media lock. A failure is logged
@@ -12,9 +12,7 @@ export async function deleteUnreferencedMedia(
 ): Promise<void> {
   if (paths.length === 0) return;
   try {
-    const unreferencedPaths = await context.database.read((connection) =>
-      getUnreferencedPaths(connection, paths),
-    );
+    const unreferencedPaths = await findUnreferencedPaths(context, paths);
     await forEachYielding(unreferencedPaths, (path) => context.fileStore.deletePath(path));
   } catch (error) {
     context.logError(error);

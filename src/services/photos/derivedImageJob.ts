@@ -1,87 +1,110 @@
 import {
   deleteDerivedImages,
-  getUnreferencedImageKeys,
-  getUnrenderedPhotos,
-  putDerivedImage,
+  dequeueOriginals,
+  enqueueOriginal,
+  getDerivedImageKeys,
+  getPhotosByPaths,
+  getQueuedOriginals,
+  type QueuedOriginal,
 } from '../../db/queries/derivedImages';
 import { getDraft } from '../../db/queries/drafts';
 import { getDerivedImageKey, getDerivedImagePath, STORED_VARIANTS } from '../../domain/derivedImages';
 import { hasErrorCode } from '../../domain/errors';
-import type { AnnotatedPhoto } from '../../domain/records';
 import type { BackgroundJob } from '../background/BackgroundJob';
 import type { ServiceContext } from '../ServiceContext';
 import { ensureDerivedImage } from './ensureDerivedImage';
 import { subscribeToMediaArrivals } from './mediaArrivals';
 import { enqueueRender } from './renderQueue';
 
-const BATCH_SIZE = 50;
+/** Small enough that a Save never waits long for the database. */
+const BATCH_SIZE = 20;
 
-function deleteUnreferencedImages(context: ServiceContext, signal: AbortSignal): Promise<number> {
-  // In the queue, so that no render records a key between the query and the deletion.
-  return enqueueRender(context.graphics, 'background', async () => {
-    if (signal.aborted) return 0;
-    const keys = await context.database.read(async (connection) => {
-      const draftKeys = (await getDraft(connection)).photos.map(getDerivedImageKey);
-      return getUnreferencedImageKeys(connection, draftKeys, BATCH_SIZE);
-    });
-    if (keys.length === 0) return 0;
-    for (const key of keys) {
-      for (const variant of STORED_VARIANTS)
-        await context.fileStore.deletePath(getDerivedImagePath(key, variant));
-    }
-    await context.database.write((connection) => deleteDerivedImages(connection, keys));
-    return keys.length;
-  });
-}
-
-/** Renders the stored variants of every photo that lacks them, then deletes those that no photo refers to. */
-export function createDerivedImageJob(context: ServiceContext): BackgroundJob {
-  /** Originals that are missing or unreadable. They are tried again on arrival and at the next launch. */
-  const failedPaths = new Set<string>();
-
-  async function renderPhoto(photo: AnnotatedPhoto): Promise<void> {
+async function renderPhotos(
+  context: ServiceContext,
+  filePaths: string[],
+  signal: AbortSignal,
+): Promise<void> {
+  for (const photo of await context.database.read((connection) => getPhotosByPaths(connection, filePaths))) {
+    if (signal.aborted) return;
     try {
       for (const variant of STORED_VARIANTS) {
         await ensureDerivedImage(context, photo, variant, { priority: 'background' });
       }
-      // The files may predate their row: a kill can separate them, and a restore keeps them.
-      await context.database.write((connection) => putDerivedImage(connection, photo));
     } catch (error) {
+      // A frame or a report shows these failures, and tries again each time it needs the image.
       if (!hasErrorCode(error, 'photoMissing') && !hasErrorCode(error, 'photoUnreadable')) throw error;
-      failedPaths.add(photo.filePath);
     }
   }
+}
 
-  async function renderOutstandingPhotos(signal: AbortSignal): Promise<void> {
-    let beforeRowId = Number.MAX_SAFE_INTEGER;
-    let photos;
-    do {
-      photos = await context.database.read((connection) =>
-        getUnrenderedPhotos(connection, beforeRowId, BATCH_SIZE),
-      );
-      for (const photo of photos) {
-        if (signal.aborted) return;
-        if (!failedPaths.has(photo.filePath)) await renderPhoto(photo);
-        beforeRowId = photo.rowId;
-      }
-    } while (photos.length === BATCH_SIZE);
+/** Deletes the images of these originals that no photo refers to, and dequeues `completedEntries`. */
+async function deleteObsoleteImages(
+  { database, fileStore }: ServiceContext,
+  filePaths: string[],
+  completedEntries: QueuedOriginal[],
+): Promise<void> {
+  const { storedKeys, savedPhotos, draftPhotos } = await database.read(async (connection) => ({
+    storedKeys: await getDerivedImageKeys(connection, filePaths),
+    savedPhotos: await getPhotosByPaths(connection, filePaths),
+    draftPhotos: (await getDraft(connection)).photos,
+  }));
+  const currentKeys = new Set([...savedPhotos, ...draftPhotos].map(getDerivedImageKey));
+  const obsoleteKeys = storedKeys.filter((key) => !currentKeys.has(key));
+  for (const key of obsoleteKeys) {
+    for (const variant of STORED_VARIANTS) await fileStore.deletePath(getDerivedImagePath(key, variant));
   }
+  // No trigger sees a photo leave the draft, so its entry stays until then.
+  const completedIds = completedEntries
+    .filter((entry) => !draftPhotos.some(({ filePath }) => filePath === entry.filePath))
+    .map(({ id }) => id);
+  await database.write(async (connection) => {
+    await deleteDerivedImages(connection, obsoleteKeys);
+    await dequeueOriginals(connection, completedIds);
+  });
+}
 
+async function processBatch(
+  context: ServiceContext,
+  entries: QueuedOriginal[],
+  signal: AbortSignal,
+): Promise<void> {
+  const filePaths = entries.map(({ filePath }) => filePath);
+  let completedEntries: QueuedOriginal[] = [];
+  try {
+    await renderPhotos(context, filePaths, signal);
+    completedEntries = entries;
+  } finally {
+    // Also after a failure, because on a full disk the deletions are what frees space. In the render queue, so
+    // that no render records a key between the query and the deletion.
+    await enqueueRender(context.graphics, 'background', async () => {
+      if (!signal.aborted) await deleteObsoleteImages(context, filePaths, completedEntries);
+    });
+  }
+}
+
+/** Brings the stored variants of each queued original up to date. Its cost depends only on what has changed. */
+export function createDerivedImageJob(context: ServiceContext): BackgroundJob {
+  const { database } = context;
   return {
     tables: ['photos', 'annotations'],
     delayMs: 1000,
     subscribe: (scheduleRun) =>
       subscribeToMediaArrivals(context, (filePath) => {
-        if (filePath === undefined) failedPaths.clear();
-        else failedPaths.delete(filePath);
+        // A restore names no path: it replaces every photo row, which queues them all.
+        if (filePath === undefined) return;
+        database.write((connection) => enqueueOriginal(connection, filePath)).catch(context.logError);
         scheduleRun();
       }),
     async run(signal) {
-      try {
-        await renderOutstandingPhotos(signal);
-      } finally {
-        // Also after a failure, because on a full disk the deletions are what frees space.
-        while ((await deleteUnreferencedImages(context, signal)) === BATCH_SIZE);
+      let beforeId = Number.MAX_SAFE_INTEGER;
+      while (!signal.aborted) {
+        const entries = await database.read((connection) =>
+          getQueuedOriginals(connection, beforeId, BATCH_SIZE),
+        );
+        const lastEntry = entries.at(-1);
+        if (lastEntry === undefined) return;
+        await processBatch(context, entries, signal);
+        beforeId = lastEntry.id;
       }
     },
   };

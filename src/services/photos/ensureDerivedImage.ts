@@ -66,8 +66,9 @@ export async function ensureDerivedImage(
     if (signal?.aborted) throw new Error(`Rendering "${file.filePath}" was aborted`);
     if (await isRendered()) return;
     const isStored = STORED_VARIANTS.includes(variant);
-    await renderVariants(context, photo, isStored ? STORED_VARIANTS : [variant]);
+    // The row precedes its files, so that a kill between them leaves no file that the job cannot find.
     if (isStored) await context.database.write((connection) => putDerivedImage(connection, photo));
+    await renderVariants(context, photo, isStored ? STORED_VARIANTS : [variant]);
   });
   return file;
 }

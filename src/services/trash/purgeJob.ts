@@ -1,9 +1,9 @@
-import { getUnreferencedPaths } from '../../db/queries/mediaPaths';
 import { updatePurgeMarks } from '../../db/queries/purgeMarks';
 import { getSettings, updateSettings } from '../../db/queries/settings';
 import { PURGE_GRACE_MS } from '../../domain/retention';
 import type { BackgroundJob } from '../background/BackgroundJob';
 import { deleteUnreferencedMedia } from '../media/deleteUnreferencedMedia';
+import { findUnreferencedPaths } from '../media/findUnreferencedPaths';
 import { listMediaFiles } from '../media/listMediaFiles';
 import { runWithMediaLock } from '../media/mediaLock';
 import type { ServiceContext } from '../ServiceContext';
@@ -19,10 +19,10 @@ export async function purgeUnreferencedMedia(context: ServiceContext): Promise<v
   if (lastMediaScanAt !== null && Math.abs(now - lastMediaScanAt) < PURGE_GRACE_MS) return;
 
   await runWithMediaLock(context, async () => {
-    const paths = await listMediaFiles(context.fileStore);
+    const paths = await findUnreferencedPaths(context, await listMediaFiles(context.fileStore));
     const expiredPaths = await context.database.write(async (connection) => {
       await updateSettings(connection, { lastMediaScanAt: now });
-      return updatePurgeMarks(connection, 'file', await getUnreferencedPaths(connection, paths), now);
+      return updatePurgeMarks(connection, 'file', paths, now);
     });
     await deleteUnreferencedMedia(context, [...expiredPaths]);
   });

@@ -1,0 +1,19 @@
+import { getReferencedPaths } from '../../db/queries/mediaPaths';
+import type { ServiceContext } from '../ServiceContext';
+
+/** Small enough that a Save never waits long for the database. */
+const BATCH_SIZE = 200;
+
+/** Returns those of `paths` that no record or draft names. */
+export async function findUnreferencedPaths(
+  { database }: ServiceContext,
+  paths: readonly string[],
+): Promise<string[]> {
+  const unreferencedPaths: string[] = [];
+  for (let start = 0; start < paths.length; start += BATCH_SIZE) {
+    const batch = paths.slice(start, start + BATCH_SIZE);
+    const referencedPaths = await database.read((connection) => getReferencedPaths(connection, batch));
+    unreferencedPaths.push(...batch.filter((path) => !referencedPaths.has(path)));
+  }
+  return unreferencedPaths;
+}
