@@ -33,10 +33,18 @@ export const driveState = {
   isFull: false,
   /** Answers every file request with this status. Zero is a dropped connection. */
   forcedStatus: null as number | null,
+  /** What the transfer module rejects with, after the lookup of the file has succeeded. */
+  transferError: null as Error | null,
 };
 
 export function resetDrive(): void {
-  Object.assign(driveState, { files: [], validToken: 'token-1', isFull: false, forcedStatus: null });
+  Object.assign(driveState, {
+    files: [],
+    validToken: 'token-1',
+    isFull: false,
+    forcedStatus: null,
+    transferError: null,
+  });
 }
 
 function searchFiles(query: string): DriveFile[] {
@@ -85,6 +93,7 @@ function handleRequest(address: string, { method = 'GET', headers, body = '' }: 
 }
 
 function transferFile(direction: string, address: string, request: DriveRequest): DriveResponse['body'] {
+  if (driveState.transferError !== null) throw driveState.transferError;
   const { status, body } = handleRequest(address, request);
   if (status === 200) return body;
   const error = new Error(`${direction} error for path ${address}: HTTP ${status}: `);

@@ -40,6 +40,17 @@ async function isStorageFull(accessToken: string): Promise<boolean> {
   }
 }
 
+function isTransientError(error: unknown, status: number | null): boolean {
+  const { NETWORK_ERROR, WRITE_ERROR } = CloudStorageErrorCode;
+  // The transfer module reports a connection that drops during a download as a write error.
+  if (hasStorageErrorCode(error, WRITE_ERROR)) return true;
+  // A transfer follows an authorized lookup of its file, so its 403 is a rate limit.
+  if (hasStorageErrorCode(error, NETWORK_ERROR) && (status === null || status === 403)) return true;
+  // `fetch` rejects with a plain error when no response arrives.
+  if (status === null) return !(getCause(error) instanceof CloudStorageError);
+  return status === 429 || status >= 500;
+}
+
 /** Returns the error of `createCloudError` that `error` stands for, or `error` itself when it is unexpected. */
 export async function translateDriveError(error: unknown, accessToken: string): Promise<unknown> {
   const status = getHttpStatus(error);
@@ -47,10 +58,5 @@ export async function translateDriveError(error: unknown, accessToken: string): 
   if (status === 401) return createCloudError('signedOut', message, error);
   if (status === 403 && (await isStorageFull(accessToken)))
     return createCloudError('storageFull', message, error);
-  const isTransient =
-    status === null
-      ? !(getCause(error) instanceof CloudStorageError) ||
-        hasStorageErrorCode(error, CloudStorageErrorCode.NETWORK_ERROR)
-      : status === 429 || status >= 500;
-  return isTransient ? createCloudError('unreachable', message, error) : error;
+  return isTransientError(error, status) ? createCloudError('unreachable', message, error) : error;
 }

@@ -98,6 +98,18 @@ test('a 403 with space left is not reported as full', async () => {
   });
 });
 
+test.each([
+  ['a dropped connection', 'ERR_WRITE_ERROR', 'Could not write file'],
+  ['a rate limit', 'ERR_NETWORK_ERROR', 'Download error for path https://example.test: HTTP 403: '],
+])('%s during a download is unreachable', async (_name, code, message) => {
+  const cloudFiles = await connectWithPhoto();
+  await cloudFiles.uploadFile('media/1.jpg', 'photo.jpg');
+  driveState.transferError = Object.assign(new Error(message), { code });
+  await expect(cloudFiles.downloadFile('media/1.jpg', 'copy.jpg')).rejects.toMatchObject({
+    code: 'unreachable',
+  });
+});
+
 test('sign-in asks for the app data scope alone, and reports a cancel', async () => {
   google.signIn.mockResolvedValue({ type: 'cancelled' });
   expect(await (await connectWithPhoto()).signIn?.()).toBe(false);
