@@ -23,7 +23,10 @@ export interface DraftContent {
 }
 
 /** Returns the URI of a new file, as a camera or recorder does. */
-async function writeSourceFile(context: ServiceContext, content: Uint8Array | string): Promise<string> {
+export async function writeSourceFile(
+  context: ServiceContext,
+  content: Uint8Array | string,
+): Promise<string> {
   const path = `temporary/${context.createId()}`;
   await context.fileStore.writeFile(path, content);
   return context.fileStore.getUri(path);

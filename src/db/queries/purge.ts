@@ -1,4 +1,4 @@
-import { or, sql, type SQL } from 'drizzle-orm';
+import { and, isNotNull, or, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Entity } from '../../domain/records';
@@ -49,21 +49,20 @@ export async function purgeRecords(
     ...targets.finding,
     ...(await getFindingIdsDeletedWithVisits(connection, targets.visit)),
   ];
+  // A live result or photo in a deleted visit is another phone's work, for which sync restores the visit.
   const isPurgedResult = or(
     isOneOf(reinspectionResults.findingId, findingIds),
-    isOneOf(reinspectionResults.visitId, targets.visit),
+    and(isOneOf(reinspectionResults.visitId, targets.visit), isNotNull(reinspectionResults.deletedAt)),
   );
   const results = await connection
     .select({ id: reinspectionResults.id })
     .from(reinspectionResults)
     .where(isPurgedResult);
+  const resultIds = results.map(({ id }) => id);
   const isPurgedPhoto = or(
     isOneOf(photos.id, targets.photo),
     isOneOf(photos.findingId, findingIds),
-    isOneOf(
-      photos.reinspectionResultId,
-      results.map(({ id }) => id),
-    ),
+    and(isOneOf(photos.reinspectionResultId, resultIds), isNotNull(photos.deletedAt)),
   );
   const isPurgedVoiceNote = or(
     isOneOf(voiceNotes.id, targets.voiceNote),

@@ -1,9 +1,9 @@
-import { and, desc, eq, isNull, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, ne, type SQL } from 'drizzle-orm';
 
 import type { ReinspectionOutcome, ReinspectionResult } from '../../domain/records';
 import { countWhere, isOneOf } from '../conditions';
 import type { Connection } from '../Database';
-import { findings, photos, reinspectionResults } from '../schema';
+import { findings, photos, reinspectionResults, visits } from '../schema';
 import { IS_LIVE_FINDING } from './findingConditions';
 import { selectRecords } from './records';
 import { AREA_AND_NUMBER_ORDER } from './visitFindings';
@@ -50,6 +50,21 @@ export function getVisitResults(
       eq(reinspectionResults.visitId, visitId),
       deletedAt === null ? isNull(column) : eq(column, deletedAt),
     ),
+  });
+}
+
+/** Returns the live results of the other visits that follow the same visit, as two phones can each start one. */
+export function getSiblingResults(connection: Connection, visitId: string): Promise<ReinspectionResult[]> {
+  const previousVisitId = connection
+    .select({ id: visits.previousVisitId })
+    .from(visits)
+    .where(eq(visits.id, visitId));
+  const siblingIds = connection
+    .select({ id: visits.id })
+    .from(visits)
+    .where(and(inArray(visits.previousVisitId, previousVisitId), ne(visits.id, visitId)));
+  return selectRecords(connection, 'reinspectionResult', {
+    where: and(inArray(reinspectionResults.visitId, siblingIds), isNull(reinspectionResults.deletedAt)),
   });
 }
 

@@ -1,16 +1,43 @@
 /** Finds what two phones' edits, each valid alone, have broken together. */
 import { and, eq, inArray, isNotNull, isNull, or, sql } from 'drizzle-orm';
 
-import { LIST_FIELDS, type ListItem, type Visit } from '../../domain/records';
+import { LIST_FIELDS, type ListItem, type ReinspectionResult, type Visit } from '../../domain/records';
 import type { Connection } from '../Database';
 import { annotations, findings, listItems, photos, reinspectionResults, visits, voiceNotes } from '../schema';
 import { selectRecords } from './records';
 
-export function getDeletedVisitsWithFindings(connection: Connection): Promise<Visit[]> {
-  const hasLiveFinding = sql`exists (
+/** For a query over `reinspectionResults`. */
+const HAS_LIVE_FINDING = sql`exists (
+  select 1 from ${findings} as finding
+  where finding.id = ${reinspectionResults}.finding_id and finding.deleted_at is null
+)`;
+
+/** For a query over `reinspectionResults`. */
+const HAS_LIVE_PHOTO = sql`exists (
+  select 1 from ${photos} as photo
+  where photo.finding_id = ${reinspectionResults}.finding_id and photo.deleted_at is null
+    and photo.reinspection_result_id = ${reinspectionResults}.id
+)`;
+
+/** Returns the deleted visits that hold a live finding, or a live result or result photo of one. */
+export function getDeletedVisitsInUse(connection: Connection): Promise<Visit[]> {
+  const hasOwnFinding = sql`exists (
     select 1 from ${findings} as finding where finding.visit_id = ${visits}.id and finding.deleted_at is null
   )`;
-  return selectRecords(connection, 'visit', { where: and(isNotNull(visits.deletedAt), hasLiveFinding) });
+  const hasResult = sql`exists (
+    select 1 from ${reinspectionResults}
+    where ${reinspectionResults}.visit_id = ${visits}.id
+      and (${reinspectionResults}.deleted_at is null or ${HAS_LIVE_PHOTO}) and ${HAS_LIVE_FINDING}
+  )`;
+  return selectRecords(connection, 'visit', {
+    where: and(isNotNull(visits.deletedAt), or(hasOwnFinding, hasResult)),
+  });
+}
+
+export function getDeletedResultsWithPhotos(connection: Connection): Promise<ReinspectionResult[]> {
+  return selectRecords(connection, 'reinspectionResult', {
+    where: and(isNotNull(reinspectionResults.deletedAt), HAS_LIVE_PHOTO, HAS_LIVE_FINDING),
+  });
 }
 
 export async function getDeletedListItemsInUse(connection: Connection): Promise<ListItem[]> {

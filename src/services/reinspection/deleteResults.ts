@@ -5,7 +5,7 @@
 import type { Connection } from '../../db/Database';
 import { getListItems } from '../../db/queries/listItems';
 import { getRecords, updateRecords } from '../../db/queries/records';
-import { getResultPhotoIds, getVisitResults } from '../../db/queries/reinspectionResults';
+import { getResultPhotoIds, getSiblingResults, getVisitResults } from '../../db/queries/reinspectionResults';
 import { addManualFields } from '../../domain/manualFields';
 import type { Finding, ReinspectionResult } from '../../domain/records';
 import { getStatusWithoutResult } from '../../domain/reinspection';
@@ -73,9 +73,12 @@ export async function deleteVisitResults(
 ): Promise<void> {
   const results = await getVisitResults(connection, visitId, null);
   const listItems = await getListItems(connection);
+  // A status that a sibling re-inspection has also set stays.
+  const getOutcomeKey = ({ findingId, outcome }: ReinspectionResult): string => `${findingId}/${outcome}`;
+  const siblingKeys = new Set((await getSiblingResults(connection, visitId)).map(getOutcomeKey));
   await swapStatuses(
     connection,
-    results,
+    results.filter((result) => !siblingKeys.has(getOutcomeKey(result))),
     (result, { statusId }) => getStatusWithoutResult(result, statusId, listItems),
     origin,
   );

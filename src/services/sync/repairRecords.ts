@@ -4,31 +4,34 @@ import { getNextSequenceNumber } from '../../db/queries/findings';
 import { getRecords, updateRecords } from '../../db/queries/records';
 import {
   getDeletedListItemsInUse,
-  getDeletedVisitsWithFindings,
+  getDeletedResultsWithPhotos,
+  getDeletedVisitsInUse,
   getDuplicateNumberIds,
 } from '../../db/queries/syncRepairs';
 import { getSyncState, updateSyncState } from '../../db/queries/syncState';
 import { isBareTombstone } from '../../domain/tombstones';
 import { AUTOMATIC_WRITE } from '../../domain/updatedAt';
 import { clearFindingFields } from '../lists/deleteListItem';
+import { undeleteVisit } from '../trash/restoreFromTrash';
 import type { SyncSession } from './SyncSession';
 
 /** A late log file may hold the edit that makes a repair needless, so repair waits this long for it. */
 const LATE_FILE_TIMEOUT_MS = 60 * 60 * 1000;
 const RENUMBER_BATCH_SIZE = 20;
-const RECOVERED_VISIT_NAME = 'Recovered visit';
 
 export async function requestRepair(connection: Connection, now: number): Promise<void> {
   const { repairDueAt } = await getSyncState(connection);
   if (repairDueAt === null) await updateSyncState(connection, { repairDueAt: now + LATE_FILE_TIMEOUT_MS });
 }
 
-/** A live finding in a deleted visit would be invisible, so the visit returns. */
-async function reviveVisits(connection: Connection): Promise<void> {
-  for (const visit of await getDeletedVisitsWithFindings(connection)) {
-    const changes = { deletedAt: null, trashedAt: null, name: visit.name || RECOVERED_VISIT_NAME };
-    await updateRecords(connection, 'visit', [visit.id], changes, AUTOMATIC_WRITE);
+/** A live finding, result or photo under a deleted parent would be invisible, so the parent is restored. */
+async function restoreParents(connection: Connection): Promise<void> {
+  for (const visit of await getDeletedVisitsInUse(connection)) {
+    await undeleteVisit(connection, visit.id, AUTOMATIC_WRITE);
   }
+  // A visit brings back the results that were deleted with it, except when it has been purged.
+  const resultIds = (await getDeletedResultsWithPhotos(connection)).map((result) => result.id);
+  await updateRecords(connection, 'reinspectionResult', resultIds, { deletedAt: null }, AUTOMATIC_WRITE);
 }
 
 async function clearDeletedListItems(connection: Connection): Promise<void> {
@@ -52,7 +55,7 @@ export async function repairRecords(session: SyncSession): Promise<void> {
   const { repairDueAt, waitingFileCount } = await session.read(getSyncState);
   if (repairDueAt === null || (waitingFileCount > 0 && session.context.clock.getTime() < repairDueAt)) return;
 
-  await session.write(reviveVisits);
+  await session.write(restoreParents);
   await session.write(clearDeletedListItems);
   const duplicateIds = await session.read(getDuplicateNumberIds);
   for (let start = 0; start < duplicateIds.length; start += RENUMBER_BATCH_SIZE) {

@@ -38,7 +38,11 @@ async function undeleteFindings(
 }
 
 /** Restores the visit without its findings, unless it is live. */
-async function undeleteVisit(connection: Connection, visitId: string, origin: WriteOrigin): Promise<void> {
+export async function undeleteVisit(
+  connection: Connection,
+  visitId: string,
+  origin: WriteOrigin,
+): Promise<void> {
   const [visit] = await getRecords(connection, 'visit', [visitId]);
   if (!visit || visit.deletedAt === null) return;
   const name = isBareTombstone('visit', visit) ? PURGED_VISIT_NAME : visit.name;

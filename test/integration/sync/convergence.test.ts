@@ -1,29 +1,37 @@
 /** Set SYNC_HISTORY_COUNT and SYNC_FIRST_SEED to run other histories than the quick set. */
 import fc from 'fast-check';
 
+import { putRecords } from '../../../src/db/queries/records';
 import { getSettings } from '../../../src/db/queries/settings';
 import { ENTITIES, type Finding } from '../../../src/domain/records';
+import { buildListItem } from '../../support/buildListItem';
 import type { TestContext } from '../../support/createTestContext';
 import { createTemporaryDirectory } from '../../support/temporaryDirectory';
 import { createHistoryModel, DELETED, type HistoryModel } from './historyModel';
-import { OPERATIONS, type HistoryPhone, type Step } from './historyOperations';
+import { OPERATIONS } from './historyOperations';
+import type { HistoryPhone, Step } from './historyStep';
 import { createSyncingPhone, readRecords, readStatus, syncInOrder } from './phones';
 
 const HISTORY_COUNT = Number(process.env.SYNC_HISTORY_COUNT ?? 6);
 const FIRST_SEED = Number(process.env.SYNC_FIRST_SEED ?? 1);
 const STEP_COUNT = 60;
 const MAX_ROUND_COUNT = 12;
+const DONE_STATUS = buildListItem('status', 'Fixed', { isDone: true });
 
 type OperationName = keyof typeof OPERATIONS;
 
 const WEIGHTS: Partial<Record<OperationName, number>> = {
-  sync: 10,
-  capture: 4,
+  sync: 13,
+  capture: 5,
   syncUntilKilled: 3,
   editNote: 3,
   deleteFinding: 2,
   purgeFinding: 2,
   changeCondition: 2,
+  startReinspection: 2,
+  recordOutcome: 2,
+  addResultPhoto: 2,
+  deleteVisit: 2,
 };
 
 const stepArbitrary = fc.record({
@@ -45,6 +53,7 @@ async function createPhones(seed: number): Promise<HistoryPhone[]> {
   const phones: HistoryPhone[] = [];
   while (phones.length < 3) {
     const context = await createSyncingPhone(account, { createId: () => ids.pop() ?? '' });
+    await context.database.write((connection) => putRecords(connection, 'listItem', [DONE_STATUS]));
     phones.push({ context, deviceId: (await context.database.read(getSettings)).deviceId });
   }
   return phones;
@@ -107,16 +116,33 @@ async function expectConsistentFindings(context: TestContext, findings: Finding[
   );
 }
 
+/** A live result has a live visit, and a live photo has a live result, wherever the finding is live. */
+async function expectVisibleResults(context: TestContext, findings: Finding[]): Promise<void> {
+  const isVisible = (record: { findingId: string; deletedAt: number | null }): boolean =>
+    record.deletedAt === null && findings.some((finding) => finding.id === record.findingId);
+  const visits = (await readRecords(context, 'visit')).filter((visit) => visit.deletedAt === null);
+  const results = (await readRecords(context, 'reinspectionResult')).filter(isVisible);
+  const photos = (await readRecords(context, 'photo')).filter(isVisible);
+  expect([...visits, ...results].map((record) => record.id)).toEqual(
+    expect.arrayContaining([
+      ...results.map((result) => result.visitId),
+      ...photos.flatMap((photo) => photo.reinspectionResultId ?? []),
+    ]),
+  );
+}
+
 async function expectMedia(
   context: TestContext,
   findings: Finding[],
-  { model, checksums, purgedAtSourceIds }: Pick<Step, 'model' | 'checksums' | 'purgedAtSourceIds'>,
-  findingIdsByMediaId: Map<string, string>,
+  { model, checksums, findingIdsByMediaId, unpredictedMediaIds }: Omit<Step, 'phone' | 'label' | 'choice'>,
 ): Promise<void> {
   const media = [...(await readRecords(context, 'photo')), ...(await readRecords(context, 'voiceNote'))];
   for (const key of model.getKeys().filter((name) => /^(photo|voiceNote)\//.test(name))) {
     const id = key.slice(key.indexOf('/') + 1);
-    if (purgedAtSourceIds.has(id) || !findings.some((finding) => finding.id === findingIdsByMediaId.get(id)))
+    if (
+      unpredictedMediaIds.has(id) ||
+      !findings.some((finding) => finding.id === findingIdsByMediaId.get(id))
+    )
       continue;
     const record = media.find((candidate) => candidate.id === id);
     expect(model.getExpectedLabels(key)).toEqual(
@@ -135,19 +161,15 @@ test.each(seeds)('three phones converge on the expected state (seed %i)', async 
   const history = {
     model: createHistoryModel(),
     checksums: new Map<string, string>(),
-    purgedAtSourceIds: new Set<string>(),
+    findingIdsByMediaId: new Map<string, string>(),
+    unpredictedMediaIds: new Set<string>(),
   };
-  const findingIdsByMediaId = new Map<string, string>();
   const steps = fc.sample(stepArbitrary, { seed, numRuns: STEP_COUNT, unbiased: true });
   for (const [index, { name, phoneIndex, choice, elapsedSeconds }] of steps.entries()) {
     const phone = phones[phoneIndex] as HistoryPhone;
     for (const { context } of phones) context.clock.advanceTime(elapsedSeconds * 1_000);
     await OPERATIONS[name]({ ...history, phone, choice, label: `Step${index}` });
     await expectExplainedVersions(phone.context, history.model);
-    for (const entity of name === 'capture' ? (['photo', 'voiceNote'] as const) : []) {
-      for (const { id, findingId } of await readRecords(phone.context, entity))
-        findingIdsByMediaId.set(id, findingId);
-    }
   }
 
   const contexts = phones.map((phone) => phone.context);
@@ -163,6 +185,7 @@ test.each(seeds)('three phones converge on the expected state (seed %i)', async 
     }
     const findings = (await readRecords(context, 'finding')).filter((finding) => finding.deletedAt === null);
     await expectConsistentFindings(context, findings);
-    await expectMedia(context, findings, history, findingIdsByMediaId);
+    await expectVisibleResults(context, findings);
+    await expectMedia(context, findings, history);
   }
 });

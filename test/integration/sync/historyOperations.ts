@@ -1,7 +1,7 @@
 /** What can happen to a phone in a random history. Each user's action also tells the model what it means. */
 import type { CloudCondition } from '../../../dev/standIns/cloud';
 import type { Database } from '../../../src/db/Database';
-import type { Finding, SyncedRecord, Visit } from '../../../src/domain/records';
+import type { ListItem, Visit } from '../../../src/domain/records';
 import { deleteFinding } from '../../../src/services/findings/deleteFinding';
 import { editFindings } from '../../../src/services/findings/editFindings';
 import { editNote } from '../../../src/services/findings/editNote';
@@ -13,30 +13,22 @@ import { runSync } from '../../../src/services/sync/runSync';
 import { deletePermanently } from '../../../src/services/trash/purgeTrash';
 import { restoreFromTrash } from '../../../src/services/trash/restoreFromTrash';
 import { createVisit } from '../../../src/services/visits/createVisit';
-import { deleteVisit } from '../../../src/services/visits/deleteVisit';
 import { editVisit } from '../../../src/services/visits/editVisit';
 import { captureFinding } from '../../support/captureFinding';
-import { relaunchTestContext, type TestContext } from '../../support/createTestContext';
-import { DELETED, type HistoryModel } from './historyModel';
+import { relaunchTestContext } from '../../support/createTestContext';
+import { DELETED } from './historyModel';
+import {
+  addNewMedia,
+  addUserWrite,
+  excludePurgedMedia,
+  runStatusAction,
+  selectItem,
+  selectRecord,
+  selectTrashedFinding,
+  type Step,
+} from './historyStep';
+import { VISIT_OPERATIONS } from './historyVisitOperations';
 import { readRecord, readRecords } from './phones';
-
-export interface HistoryPhone {
-  context: TestContext;
-  deviceId: string;
-}
-
-export interface Step {
-  phone: HistoryPhone;
-  model: HistoryModel;
-  /** Unique in the history. */
-  label: string;
-  /** A random non-negative integer. */
-  choice: number;
-  /** The checksum of every file captured, by path. */
-  checksums: Map<string, string>;
-  /** The IDs of photos and voice notes that were purged on the only phone certain to have their latest state. */
-  purgedAtSourceIds: Set<string>;
-}
 
 const CONDITIONS: CloudCondition[] = [
   'available',
@@ -49,48 +41,17 @@ const CONDITIONS: CloudCondition[] = [
 ];
 const CLOCK_OFFSETS_MS = [-86_400_000, -5_000, 5_000, 86_400_000];
 
-function selectItem<Item>(items: readonly Item[], { choice }: Step): Item | undefined {
-  return items[choice % items.length];
-}
-
-async function selectRecord<Name extends 'visit' | 'finding' | 'photo' | 'listItem'>(
-  step: Step,
-  entity: Name,
-) {
-  const records = await readRecords(step.phone.context, entity);
+async function selectOwner(step: Step): Promise<ListItem | undefined> {
+  const items = await readRecords(step.phone.context, 'listItem');
   return selectItem(
-    records.filter((record) => record.deletedAt === null),
+    items.filter((item) => item.kind === 'owner' && item.deletedAt === null),
     step,
-  );
-}
-
-async function selectTrashedFinding(step: Step): Promise<Finding | undefined> {
-  const findings = await readRecords(step.phone.context, 'finding');
-  return selectItem(
-    findings.filter((finding) => finding.deletedAt !== null && finding.text !== null),
-    step,
-  );
-}
-
-function recordWrite(
-  step: Step,
-  entity: string,
-  record: Pick<SyncedRecord, 'id'> & Partial<SyncedRecord>,
-  label: string,
-): void {
-  const { context, deviceId } = step.phone;
-  step.model.addUserWrite(
-    `${entity}/${record.id}`,
-    label,
-    deviceId,
-    context.clock.getTime(),
-    record.updatedAt,
   );
 }
 
 async function startVisit(step: Step): Promise<Visit> {
   const visit = await createVisit(step.phone.context, { name: step.label });
-  recordWrite(step, 'visit', { id: visit.id }, step.label);
+  addUserWrite(step, 'visit', { id: visit.id }, step.label);
   return visit;
 }
 
@@ -115,6 +76,7 @@ async function syncUntilKilled({ phone, choice }: Step): Promise<void> {
 }
 
 export const OPERATIONS = {
+  ...VISIT_OPERATIONS,
   startVisit,
   async capture(step) {
     const { context } = step.phone;
@@ -129,90 +91,72 @@ export const OPERATIONS = {
       photos,
       voiceNoteSeconds,
     });
-    recordWrite(step, 'finding', { id }, step.label);
-    for (const entity of ['photo', 'voiceNote'] as const) {
-      for (const media of (await readRecords(context, entity)).filter(({ findingId }) => findingId === id)) {
-        recordWrite(step, entity, { id: media.id }, media.filePath);
-        step.checksums.set(media.filePath, await context.fileStore.getChecksum(media.filePath));
-      }
-    }
+    addUserWrite(step, 'finding', { id }, step.label);
+    await addNewMedia(step, id);
   },
   async editNote(step) {
     const finding = await selectRecord(step, 'finding');
     if (!finding) return;
     await editNote(step.phone.context, finding.id, step.label);
-    recordWrite(step, 'finding', finding, step.label);
+    addUserWrite(step, 'finding', finding, step.label);
   },
   async assignOwner(step) {
     const { context } = step.phone;
     const finding = await selectRecord(step, 'finding');
     if (!finding) return;
     const owner =
-      (await selectRecord(step, 'listItem')) ??
-      (await createListItem(context, 'owner', { name: `Trade${step.label}` }));
+      (await selectOwner(step)) ?? (await createListItem(context, 'owner', { name: `Trade${step.label}` }));
     await editFindings(context, [finding.id], { ownerId: owner.id });
-    recordWrite(step, 'finding', finding, finding.text ?? '');
+    addUserWrite(step, 'finding', finding, finding.text ?? '');
   },
   async deleteOwner(step) {
-    const owner = await selectRecord(step, 'listItem');
+    const owner = await selectOwner(step);
     if (owner) await deleteListItem(step.phone.context, owner.id);
   },
   async moveFinding(step) {
     const finding = await selectRecord(step, 'finding');
     const visit = await selectRecord(step, 'visit');
     if (!finding || !visit || finding.visitId === visit.id) return;
+    const results = await readRecords(step.phone.context, 'reinspectionResult');
+    if (results.some((result) => result.findingId === finding.id && result.deletedAt === null)) return;
     await moveFinding(step.phone.context, finding.id, visit.id);
-    recordWrite(step, 'finding', finding, finding.text ?? '');
+    addUserWrite(step, 'finding', finding, finding.text ?? '');
   },
   async removePhoto(step) {
     const photo = await selectRecord(step, 'photo');
     if (!photo || (await readRecord(step.phone.context, 'finding', photo.findingId))?.deletedAt !== null)
       return;
     await removePhoto(step.phone.context, photo.id);
-    recordWrite(step, 'photo', photo, DELETED);
+    addUserWrite(step, 'photo', photo, DELETED);
   },
   async deleteFinding(step) {
     const finding = await selectRecord(step, 'finding');
     if (!finding) return;
     await deleteFinding(step.phone.context, finding.id);
-    recordWrite(step, 'finding', finding, DELETED);
+    addUserWrite(step, 'finding', finding, DELETED);
   },
   async restoreFinding(step) {
     const finding = await selectTrashedFinding(step);
     if (!finding) return;
     const visit = await readRecord(step.phone.context, 'visit', finding.visitId);
-    await restoreFromTrash(step.phone.context, { entity: 'finding', id: finding.id });
-    recordWrite(step, 'finding', finding, finding.text ?? '');
-    if (visit && visit.deletedAt !== null) recordWrite(step, 'visit', visit, visit.name);
+    await runStatusAction(step, () =>
+      restoreFromTrash(step.phone.context, { entity: 'finding', id: finding.id }),
+    );
+    addUserWrite(step, 'finding', finding, finding.text ?? '');
+    if (visit && visit.deletedAt !== null)
+      addUserWrite(step, 'visit', visit, visit.name || 'Restored findings');
   },
   async purgeFinding(step) {
-    const { context, deviceId } = step.phone;
     const finding = await selectTrashedFinding(step);
     if (!finding) return;
-    await deletePermanently(context, { entity: 'finding', id: finding.id });
-    for (const entity of ['photo', 'voiceNote'] as const) {
-      for (const { id, findingId } of await readRecords(context, entity)) {
-        if (findingId === finding.id && step.model.isWrittenBy(`${entity}/${id}`, deviceId))
-          step.purgedAtSourceIds.add(id);
-      }
-    }
+    await deletePermanently(step.phone.context, { entity: 'finding', id: finding.id });
+    await excludePurgedMedia(step);
   },
   async renameVisit(step) {
     const visit = await selectRecord(step, 'visit');
     if (!visit) return;
     await editVisit(step.phone.context, visit.id, { name: step.label });
-    recordWrite(step, 'visit', visit, step.label);
-  },
-  async deleteVisit(step) {
-    const visit = await selectRecord(step, 'visit');
-    if (!visit) return;
-    const findings = await readRecords(step.phone.context, 'finding');
-    await deleteVisit(step.phone.context, visit.id);
-    recordWrite(step, 'visit', visit, DELETED);
-    for (const finding of findings) {
-      if (finding.visitId === visit.id && finding.deletedAt === null)
-        recordWrite(step, 'finding', finding, DELETED);
-    }
+    addUserWrite(step, 'visit', visit, step.label);
   },
   skewClock: (step) => step.phone.context.clock.advanceTime(selectItem(CLOCK_OFFSETS_MS, step) ?? 0),
   changeCondition: (step) =>
