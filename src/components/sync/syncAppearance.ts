@@ -4,6 +4,7 @@ import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Cloud from 'lucide-react-native/icons/cloud';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -16,6 +17,7 @@ export const SYNC_APPEARANCE: Record<SyncStatusType, { icon: LucideIcon; tone: T
   notConfigured: { icon: CloudOff, tone: 'info' },
   off: { icon: Cloud, tone: 'info' },
   syncing: { icon: RefreshCw, tone: 'info' },
+  waitingForDevice: { icon: CloudDownload, tone: 'info' },
   upToDate: { icon: CloudCheck, tone: 'done' },
   unreachable: { icon: CloudOff, tone: 'info' },
   paused: { icon: CirclePause, tone: 'open' },

@@ -1,19 +1,26 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, notExists } from 'drizzle-orm';
 
 import type { SyncFacts } from '../../domain/sync/syncStatus';
 import type { Connection } from '../Database';
-import { syncMediaQueue, syncQueue } from '../schema';
+import { syncMedia, syncMediaQueue, syncQueue } from '../schema';
 import { countHeldChanges } from './syncHeldChanges';
 import { countRows } from './syncState';
 
-type SyncCounts = Pick<SyncFacts, 'outgoingCount' | 'incomingCount' | 'newerCount' | 'damagedCount'>;
+type SyncCounts = Pick<
+  SyncFacts,
+  'outgoingCount' | 'incomingCount' | 'notUploadedCount' | 'newerCount' | 'damagedCount'
+>;
 
 export async function getSyncCounts(connection: Connection): Promise<SyncCounts> {
   const countMedia = (isIncoming: boolean): Promise<number> =>
     countRows(connection, syncMediaQueue, eq(syncMediaQueue.isIncoming, isIncoming));
+  const announcement = connection.select().from(syncMedia).where(eq(syncMedia.path, syncMediaQueue.path));
+  const isUnannounced = and(eq(syncMediaQueue.isIncoming, true), notExists(announcement));
+  const missingParentCount = await countHeldChanges(connection, 'missingParent');
   return {
     outgoingCount: (await countRows(connection, syncQueue)) + (await countMedia(false)),
-    incomingCount: (await countHeldChanges(connection, 'missingParent')) + (await countMedia(true)),
+    incomingCount: missingParentCount + (await countMedia(true)),
+    notUploadedCount: missingParentCount + (await countRows(connection, syncMediaQueue, isUnannounced)),
     newerCount: await countHeldChanges(connection, 'newerVersion'),
     damagedCount: await countHeldChanges(connection, 'damaged'),
   };

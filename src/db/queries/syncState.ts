@@ -1,7 +1,7 @@
 import { and, count, eq, getTableName, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
-import { ENTITIES } from '../../domain/records';
+import type { Entity } from '../../domain/records';
 import type { Connection } from '../Database';
 import * as schema from '../schema';
 import { TABLES_BY_ENTITY } from './records';
@@ -51,21 +51,23 @@ export async function resetSyncState(connection: Connection): Promise<void> {
   await connection.insert(syncState).values({ id: schema.SINGLETON_ID });
 }
 
-/** Queues every record and media file, parents first. */
-export async function beginFirstSync(connection: Connection, cursor: string): Promise<void> {
-  await resetSyncState(connection);
-  for (const entity of ENTITIES) {
-    await connection.run(
-      sql`insert into ${syncQueue} (entity, record_id) select ${entity}, id from ${TABLES_BY_ENTITY[entity]}`,
-    );
-  }
+export async function queueAllRecords(connection: Connection, entity: Entity): Promise<void> {
   await connection.run(
-    sql`insert into ${syncMediaQueue} (path) select distinct path from ${NAMED_MEDIA_PATHS} where path <> ''`,
+    sql`insert into ${syncQueue} (entity, record_id) select ${entity}, id from ${TABLES_BY_ENTITY[entity]}`,
   );
+}
+
+export async function queueAllMedia(connection: Connection): Promise<void> {
+  await connection.run(
+    sql`insert or ignore into ${syncMediaQueue} (path) select path from ${NAMED_MEDIA_PATHS} where path <> ''`,
+  );
+}
+
+/** Stores the set of findings that `finishFirstSync` checks. */
+export async function putInitialFindings(connection: Connection): Promise<void> {
   await connection
     .insert(syncInitialFindings)
     .select(connection.select({ findingId: findings.id }).from(findings).where(isNull(findings.deletedAt)));
-  await updateSyncState(connection, { cursor });
 }
 
 /** Counts the findings that were live before the first sync and that it deleted, then forgets that set. */

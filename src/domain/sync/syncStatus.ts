@@ -19,6 +19,8 @@ export interface SyncFacts {
   outgoingCount: number;
   /** Records and files that are known to exist and have yet to arrive. */
   incomingCount: number;
+  /** The part of `incomingCount` that depends on an upload that another device has yet to make. */
+  notUploadedCount: number;
   /** Changes written by a newer version of the app. */
   newerCount: number;
   damagedCount: number;
@@ -27,7 +29,14 @@ export interface SyncFacts {
 }
 
 export type SyncStatusType =
-  SyncProblem | 'notConfigured' | 'off' | 'paused' | 'syncing' | 'updateRequired' | 'upToDate';
+  | SyncProblem
+  | 'notConfigured'
+  | 'off'
+  | 'paused'
+  | 'syncing'
+  | 'waitingForDevice'
+  | 'updateRequired'
+  | 'upToDate';
 
 export interface SyncStatus extends SyncFacts {
   type: SyncStatusType;
@@ -40,6 +49,7 @@ export function getSyncStatusType(facts: SyncFacts): SyncStatusType {
   if (!facts.isPro) return 'paused';
   if (facts.problem !== null) return facts.problem;
   if (facts.newerCount > 0) return 'updateRequired';
-  if (facts.outgoingCount + facts.incomingCount > 0 || facts.lastSyncedAt === null) return 'syncing';
-  return 'upToDate';
+  const transferCount = facts.outgoingCount + facts.incomingCount - facts.notUploadedCount;
+  if (transferCount > 0 || facts.lastSyncedAt === null) return 'syncing';
+  return facts.notUploadedCount > 0 ? 'waitingForDevice' : 'upToDate';
 }

@@ -15,6 +15,8 @@ export function getSyncTitle(status: SyncStatus): string {
       return 'Update Snagwren to keep syncing';
     case 'syncing':
       return pendingCount === 0 ? 'Syncing…' : `Syncing ${formatCount(pendingCount, 'item')}`;
+    case 'waitingForDevice':
+      return 'Waiting for another device';
     case 'upToDate':
       return 'Up to date';
     default:
@@ -31,6 +33,7 @@ export function getSyncDetail(status: SyncStatus, providerName: string): string 
     paused: `Nothing has been deleted, here or in ${providerName}. Sync carries on when you renew.`,
     updateRequired: 'Another device has a newer version. Its changes are kept, and appear once you update.',
     syncing: 'You can keep working. Photos and voice notes follow their findings.',
+    waitingForDevice: `Everything on this phone has been handed to ${providerName}. Open Snagwren on your other device so that it can send the rest.`,
     upToDate: `Everything on this phone has been handed to ${providerName}.`,
     signedOut: `Your work is safe on this phone. It syncs once you’re signed in to ${providerName}.`,
     unreachable: 'Your work is safe on this phone. It syncs by itself when you’re back online.',
@@ -59,8 +62,9 @@ export function getAttentionMessage(status: SyncStatus): string | null {
   if (trashedCount > 0) return getTrashedNotice(trashedCount);
   if (type === 'paused') return 'Sync is paused because Pro has ended';
   if (type === 'updateRequired') return getSyncTitle(status);
-  if (type === 'syncing' || type === 'upToDate')
+  if (type === 'syncing' || type === 'waitingForDevice' || type === 'upToDate') {
     return damagedCount > 0 ? getDamagedNotice(damagedCount) : null;
+  }
   // Being offline is normal on site, and matters only once there is something to send.
   if (type === 'unreachable') {
     return outgoingCount > 0 ? `${formatCount(outgoingCount, 'item')} waiting for a connection` : null;

@@ -62,7 +62,8 @@ function SyncDetails({ status }: { status: SyncStatus }): ReactElement {
         )}
       </RowGroup>
       <AppText variant="caption" color="textSecondary" style={styles.footnote}>
-        Your work goes only to your own {providerName}. Turning sync off deletes nothing. To move between an
+        Your work goes only to your own {providerName}. Turning sync off deletes nothing. The notes of a
+        deleted finding stay in {providerName} until you remove Snagwren’s data there. To move between an
         iPhone and an Android phone, use a backup.
       </AppText>
     </>

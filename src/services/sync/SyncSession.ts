@@ -1,7 +1,8 @@
 import type { Connection } from '../../db/Database';
 import { getSettings } from '../../db/queries/settings';
+import { getSyncState } from '../../db/queries/syncState';
 import type { ServiceContext } from '../ServiceContext';
-import type { CloudStore } from './cloud/CloudStore';
+import { INITIAL_CURSOR, type CloudStore } from './cloud/CloudStore';
 import { createCloudStore } from './cloud/createCloudStore';
 
 /** Ends a run quietly: the job was stopped, sync was turned off, or a restore replaced the device ID. */
@@ -39,4 +40,13 @@ export function createSyncSession(
     read: (query) => context.database.read(guardAction(query)),
     write: (mutation) => context.database.write(guardAction(mutation)),
   };
+}
+
+export async function getCursor(session: SyncSession): Promise<string> {
+  return (await session.read(getSyncState)).cursor ?? INITIAL_CURSOR;
+}
+
+/** Call it before each upload: the user can change the account in the system settings while a run is suspended. */
+export async function verifyAccount(session: SyncSession): Promise<void> {
+  await session.cloudStore.verifyAccount(await getCursor(session));
 }

@@ -1,4 +1,4 @@
-import { getMediaQueueEntries } from '../../db/queries/syncMedia';
+import { getMediaQueueEntries, type MediaQueueEntry } from '../../db/queries/syncMedia';
 import { getSyncProblem } from '../../domain/sync/cloudErrors';
 import { pullChanges } from './pullChanges';
 import { pushChanges } from './pushChanges';
@@ -10,47 +10,56 @@ import { transferMedia } from './transferMedia';
 /** Files between two pushes, so that edits do not wait behind a long upload. */
 const MEDIA_BATCH_SIZE = 50;
 
-/** One file that always fails must not block the rest, and a dead connection must not be tried for each. */
-const MAX_TRANSFER_FAILURES = 3;
+/** A dead connection must not be tried for each file. */
+const MAX_UNREACHABLE_TRANSFERS = 3;
 
 /** Receives, repairs and sends records, and then media. It does all that it can before it throws. */
 export async function exchangeChanges(session: SyncSession): Promise<void> {
-  const errors: unknown[] = [];
+  const deferredErrors: unknown[] = [];
   let canUpload = true;
-  let transferFailureCount = 0;
+  let unreachableCount = 0;
 
-  async function runStep(step: () => Promise<void>, isTransfer = false): Promise<void> {
+  /** A full cloud stops uploads, and downloads go on. */
+  async function attemptPush(): Promise<void> {
     try {
-      await step();
+      if (canUpload) await pushChanges(session);
     } catch (error) {
-      const problem = getSyncProblem(error);
-      if (problem === 'storageFull') canUpload = false;
-      else if (problem !== 'phoneFull') {
-        transferFailureCount += 1;
-        const isFatal = error instanceof SyncCancelledError || problem === 'signedOut';
-        if (isFatal || !isTransfer || transferFailureCount >= MAX_TRANSFER_FAILURES) throw error;
-      }
-      errors.push(error);
+      if (getSyncProblem(error) !== 'storageFull') throw error;
+      canUpload = false;
+      deferredErrors.push(error);
     }
   }
 
-  const pushIfPossible = (): Promise<void> =>
-    runStep(async () => (canUpload ? pushChanges(session) : undefined));
+  /** A failure of one file blocks no others. */
+  async function attemptTransfer(entry: MediaQueueEntry): Promise<void> {
+    try {
+      await transferMedia(session, entry, canUpload);
+    } catch (error) {
+      const problem = getSyncProblem(error);
+      if (error instanceof SyncCancelledError || problem === 'signedOut' || problem === 'accountChanged') {
+        throw error;
+      }
+      if (problem === 'storageFull') canUpload = false;
+      if (problem === 'unreachable') unreachableCount += 1;
+      if (unreachableCount >= MAX_UNREACHABLE_TRANSFERS) throw error;
+      deferredErrors.push(error);
+    }
+  }
 
   await pullChanges(session);
   await repairRecords(session);
   await removeUnusedMedia(session);
   let afterPath = '';
   for (;;) {
-    await pushIfPossible();
+    await attemptPush();
     const entries = await session.read((connection) =>
       getMediaQueueEntries(connection, afterPath, MEDIA_BATCH_SIZE),
     );
     if (entries.length === 0) break;
     for (const entry of entries) {
-      await runStep(() => transferMedia(session, entry, canUpload), true);
+      await attemptTransfer(entry);
       afterPath = entry.path;
     }
   }
-  if (errors.length > 0) throw errors[0];
+  if (deferredErrors.length > 0) throw deferredErrors[0];
 }

@@ -12,7 +12,7 @@ export async function getSyncStatus(context: ServiceContext, connection: Connect
   const { problem, lastSyncedAt, trashedCount, waitingFileCount } = await getSyncState(connection);
   const counts = syncOn
     ? await getSyncCounts(connection)
-    : { outgoingCount: 0, incomingCount: 0, newerCount: 0, damagedCount: 0 };
+    : { outgoingCount: 0, incomingCount: 0, notUploadedCount: 0, newerCount: 0, damagedCount: 0 };
   const facts: SyncFacts = {
     ...counts,
     incomingCount: counts.incomingCount + waitingFileCount,

@@ -3,12 +3,16 @@ import { finishFirstSync, getSyncState, updateSyncState } from '../../db/queries
 import { APPLY_BATCH_SIZE, applyChanges } from './applyChanges';
 import { INITIAL_CURSOR } from './cloud/CloudStore';
 import { rewindCursor } from './cloud/logCursor';
-import type { SyncSession } from './SyncSession';
+import { getCursor, type SyncSession } from './SyncSession';
 
 /** Returns true when another page follows. */
 async function pullPage(session: SyncSession): Promise<boolean> {
-  const { cursor } = await session.read(getSyncState);
-  const page = await session.cloudStore.list(cursor ?? INITIAL_CURSOR);
+  const page = await session.cloudStore.list(await getCursor(session));
+  if (page.changes.length > 0) {
+    // The page counts as waiting until it is applied, so that the status is not "up to date" meanwhile.
+    const waitingFileCount = page.waitingFileCount + page.readFileCount;
+    await session.write((connection) => updateSyncState(connection, { waitingFileCount }));
+  }
   for (let start = 0; start < page.changes.length; start += APPLY_BATCH_SIZE) {
     await applyChanges(session, page.changes.slice(start, start + APPLY_BATCH_SIZE));
   }

@@ -2,13 +2,12 @@ import type { Connection } from '../../db/Database';
 import { getRecords } from '../../db/queries/records';
 import { getCloudMedia } from '../../db/queries/syncMedia';
 import { deleteQueueEntries, getQueueEntries, putWriters, type QueueEntry } from '../../db/queries/syncQueue';
-import { getSyncState, updateSyncState } from '../../db/queries/syncState';
+import { updateSyncState } from '../../db/queries/syncState';
 import { groupBy } from '../../domain/groupBy';
 import { RECORD_FORMAT_VERSION } from '../../domain/recordFormat';
 import type { Change } from '../../domain/sync/changes';
-import { INITIAL_CURSOR } from './cloud/CloudStore';
 import { getParentStates } from './getParentStates';
-import type { SyncSession } from './SyncSession';
+import { getCursor, verifyAccount, type SyncSession } from './SyncSession';
 
 /** Changes in one log file. */
 const PUSH_BATCH_SIZE = 200;
@@ -35,16 +34,12 @@ async function getQueuedChanges(connection: Connection, entries: readonly QueueE
 /** Sends the queue. An entry leaves it only after its upload, so a kill in between sends the change twice. */
 export async function pushChanges(session: SyncSession): Promise<void> {
   for (;;) {
-    const { entries, changes, storedCursor } = await session.read(async (connection) => {
-      const queueEntries = await getQueueEntries(connection, PUSH_BATCH_SIZE);
-      return {
-        entries: queueEntries,
-        changes: await getQueuedChanges(connection, queueEntries),
-        storedCursor: (await getSyncState(connection)).cursor ?? INITIAL_CURSOR,
-      };
-    });
+    const entries = await session.read((connection) => getQueueEntries(connection, PUSH_BATCH_SIZE));
     if (entries.length === 0) return;
 
+    await verifyAccount(session);
+    const changes = await session.read((connection) => getQueuedChanges(connection, entries));
+    const storedCursor = await getCursor(session);
     const cursor = changes.length === 0 ? storedCursor : await session.cloudStore.put(changes, storedCursor);
     const writers = changes.flatMap(({ entity, record }) =>
       entity === 'media' ? [] : { entity, recordId: record.id, deviceId: session.deviceId },

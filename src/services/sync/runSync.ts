@@ -2,13 +2,13 @@ import { Mutex } from 'async-mutex';
 
 import type { Database } from '../../db/Database';
 import { getSettings } from '../../db/queries/settings';
-import { beginFirstSync, getSyncState, updateSyncState } from '../../db/queries/syncState';
+import { getSyncState, updateSyncState } from '../../db/queries/syncState';
 import { isFeatureAllowed } from '../../domain/plan';
 import { getSyncProblem } from '../../domain/sync/cloudErrors';
 import type { SyncProblem } from '../../domain/sync/syncStatus';
 import { getPlan } from '../billing/enforcePlan';
 import type { ServiceContext } from '../ServiceContext';
-import { INITIAL_CURSOR } from './cloud/CloudStore';
+import { beginFirstSync } from './beginFirstSync';
 import { exchangeChanges } from './exchangeChanges';
 import { createSyncSession, SyncCancelledError, type SyncSession } from './SyncSession';
 
@@ -50,9 +50,7 @@ async function attemptExchange(session: SyncSession): Promise<SyncProblem | null
 }
 
 async function runSession(session: SyncSession): Promise<SyncOutcome> {
-  await session.write(async (connection) => {
-    if ((await getSyncState(connection)).cursor === null) await beginFirstSync(connection, INITIAL_CURSOR);
-  });
+  if ((await session.read(getSyncState)).cursor === null) await beginFirstSync(session);
   const problem = await attemptExchange(session);
   const lastSyncedAt = problem === null ? session.context.clock.getTime() : undefined;
   await session.write((connection) => updateSyncState(connection, { problem, lastSyncedAt }));

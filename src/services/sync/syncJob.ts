@@ -20,6 +20,12 @@ export function createSyncJob(context: ServiceContext): BackgroundJob {
     isBackingOff = false;
   }
 
+  /** False once "Sync now" has cleared the problem, and on a full phone, which holds back only downloads. */
+  async function isSendingBlocked(): Promise<boolean> {
+    const { problem } = await context.database.read(getSyncState);
+    return problem !== null && problem !== 'phoneFull';
+  }
+
   function scheduleNextRun(outcome: SyncOutcome): void {
     clearTimeout(timer);
     isBackingOff = outcome !== 'completed' && outcome !== 'inactive';
@@ -52,8 +58,7 @@ export function createSyncJob(context: ServiceContext): BackgroundJob {
       };
     },
     async run(signal) {
-      // An edit does not end the back-off. Whatever clears the stored problem, such as "Sync now", does.
-      if (isBackingOff && (await context.database.read(getSyncState)).problem !== null) return;
+      if (isBackingOff && (await isSendingBlocked())) return;
       let outcome: SyncOutcome = 'failed';
       try {
         outcome = await runSync(context, signal);

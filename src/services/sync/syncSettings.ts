@@ -7,7 +7,7 @@ import type { ServiceContext } from '../ServiceContext';
 import { changeSettings } from '../settings/changeSettings';
 import { runSync, runWithSyncLock } from './runSync';
 
-/** Returns false on cancel. A run checks the account only as it starts, so none may span the chooser. */
+/** Returns false on cancel. It holds the sync lock, so that no run sees the account change. */
 async function chooseAccount(context: ServiceContext): Promise<boolean> {
   const { signIn } = context.cloudFiles;
   return signIn === null || runWithSyncLock(context, signIn);

@@ -11,7 +11,7 @@ import type { CloudMedia } from '../../domain/sync/changes';
 import { createCloudError } from '../../domain/sync/cloudErrors';
 import { getMediaAction, type MediaFacts } from '../../domain/sync/mediaAction';
 import { notifyMediaArrival } from '../photos/mediaArrivals';
-import type { SyncSession } from './SyncSession';
+import { verifyAccount, type SyncSession } from './SyncSession';
 
 function getCloudState(media: CloudMedia | undefined): MediaFacts['cloudState'] {
   if (media === undefined) return 'unknown';
@@ -48,6 +48,7 @@ export async function transferMedia(
   if (action === 'wait' || (action === 'upload' && !canUpload)) return;
   if (action === 'download' && media !== undefined && !(await downloadMedia(session, media))) return;
 
+  if (action === 'upload') await verifyAccount(session);
   const version = (media?.version ?? 0) + 1;
   const copy = action === 'upload' ? await cloudStore.putMedia(path, version) : { cloudId: null, size: 0 };
   await session.write(async (connection) => {

@@ -3,6 +3,7 @@ import { readdirSync } from 'node:fs';
 import { syncHeldChanges } from '../../../src/db/schema';
 import { RECORD_FORMAT_VERSION } from '../../../src/domain/recordFormat';
 import type { Finding } from '../../../src/domain/records';
+import type { SyncStatus } from '../../../src/domain/sync/syncStatus';
 import { refreshEntitlement } from '../../../src/services/billing/subscription';
 import { editNote } from '../../../src/services/findings/editNote';
 import { acceptCloudAccount, turnSyncOff, turnSyncOn } from '../../../src/services/sync/syncSettings';
@@ -105,6 +106,31 @@ test('a change from a newer version is kept, and applied once the app knows its 
 
   expect(await readRecord(phoneB, 'finding', finding.id)).toMatchObject({ text: 'From the future' });
   expect(await readStatus(phoneB)).toMatchObject({ type: 'upToDate' });
+});
+
+test.each(['writeText', 'uploadFile'] as const)(
+  'a run uploads nothing to an account that is signed in after its first %s call',
+  async (method) => {
+    const secondAccount = createTemporaryDirectory();
+    await captureFinding(phoneA, { photos: 2 });
+    const { cloudFiles } = phoneA;
+    const write = async (path: string, content: string): Promise<void> => {
+      await cloudFiles[method](path, content);
+      phoneA.cloud.setAccount(secondAccount);
+    };
+    await syncInOrder({ ...phoneA, cloudFiles: { ...cloudFiles, [method]: write } });
+    expect(readdirSync(secondAccount)).toEqual([]);
+    expect(await readStatus(phoneA)).toMatchObject({ type: 'accountChanged' });
+  },
+);
+
+test('the status is not up to date while received changes are being applied', async () => {
+  await editNote(phoneA, finding.id, 'Resealed');
+  await syncInOrder(phoneA);
+  const pendingStatuses: Promise<SyncStatus>[] = [];
+  phoneB.database.subscribe(['findings'], () => pendingStatuses.push(readStatus(phoneB)));
+  await syncInOrder(phoneB);
+  expect(await Promise.all(pendingStatuses)).toMatchObject([{ type: 'syncing' }]);
 });
 
 describe('when the account changes', () => {

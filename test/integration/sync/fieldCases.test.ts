@@ -61,7 +61,7 @@ test('false success: an upload that fails halfway is shown as waiting, and the r
     outgoingCount: 1,
     lastSyncedAt: null,
   });
-  expect(await readStatus(phoneB)).toMatchObject({ type: 'syncing', incomingCount: 1 });
+  expect(await readStatus(phoneB)).toMatchObject({ type: 'waitingForDevice', incomingCount: 1 });
   expect(Object.values(await readPhotoChecksums(phoneB))).toEqual([null]);
 
   phoneA.cloud.beforeCall = null;

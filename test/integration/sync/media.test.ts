@@ -70,14 +70,15 @@ test('a file that its own phone has lost is not awaited for ever', async () => {
   expect(await readStatus(phoneB)).toMatchObject({ type: 'upToDate' });
 });
 
-test('one file that always fails blocks no others', async () => {
-  await captureFinding(phoneA, { photos: 3 });
-  let failingPath: string | undefined;
+test('files that always fail block no others', async () => {
+  await captureFinding(phoneA, { photos: 4 });
+  const failingPaths = new Set<string>();
   phoneA.cloud.beforeCall = (operation, path) => {
-    if (operation === 'uploadFile' && (failingPath ??= path) === path) throw new Error('Unreadable file');
+    if (operation === 'uploadFile' && failingPaths.size < 3) failingPaths.add(path);
+    if (failingPaths.has(path)) throw new Error('Unreadable file');
   };
   await syncInOrder(phoneA);
-  expect(await readStatus(phoneA)).toMatchObject({ type: 'failed', outgoingCount: 1 });
+  expect(await readStatus(phoneA)).toMatchObject({ type: 'failed', outgoingCount: 3 });
   expect(phoneA.takeLoggedErrors()).toHaveLength(1);
 });
 

@@ -1,3 +1,4 @@
+import { updateSyncState } from '../../../src/db/queries/syncState';
 import { startBackgroundJob } from '../../../src/services/background/BackgroundJob';
 import { changeSettings } from '../../../src/services/settings/changeSettings';
 import * as runSyncModule from '../../../src/services/sync/runSync';
@@ -59,6 +60,17 @@ test('nothing is polled while sync is off', async () => {
   await changeSettings(phone, { syncOn: false });
   await startJob();
   expect(await countRunsWithin(200)).toBe(0);
+});
+
+test('an edit is sent promptly while downloads wait for space', async () => {
+  runSpy.mockImplementation(async () => {
+    await phone.database.write((connection) => updateSyncState(connection, { problem: 'phoneFull' }));
+    return 'phoneFull';
+  });
+  await startJob();
+  await countRunsWithin(100);
+  await createVisit(phone, { name: 'Plot 1' });
+  expect(await countRunsWithin(10)).toBe(1);
 });
 
 describe('after failures', () => {

@@ -8,6 +8,8 @@ export interface ChangePage {
   /** Store it only after `changes`, which may safely be delivered twice. */
   cursor: string;
   hasMore: boolean;
+  /** The log files that `changes` came from. */
+  readFileCount: number;
   /** Log files that are known to exist and have not arrived whole. It is complete on the last page. */
   waitingFileCount: number;
 }
@@ -21,6 +23,8 @@ export interface StoredMedia {
 export interface CloudStore {
   /** Returns changes that `since` does not cover, in no guaranteed order. */
   list(since: string): Promise<ChangePage>;
+  /** Rejects with `accountChanged` when the signed-in account is not the one that `cursor` came from. */
+  verifyAccount(cursor: string): Promise<void>;
   /** Appends `changes` to this device's log as one file, and returns `cursor` extended to cover it. */
   put(changes: readonly Change[], cursor: string): Promise<string>;
   /** Uploads a file of the file store. Repeating it with the same `version` replaces a partial upload. */

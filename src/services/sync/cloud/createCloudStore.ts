@@ -7,7 +7,7 @@ import type { Change } from '../../../domain/sync/changes';
 import type { Dependencies } from '../../../platform/Dependencies';
 import type { CloudStore } from './CloudStore';
 import { createCursorEntry, getNextLogPosition, parseCursor } from './logCursor';
-import { readLogs } from './readLogs';
+import { listVerifiedRoot, readLogs } from './readLogs';
 
 /** Files in a log directory. It bounds the listing that every run makes. */
 const SEGMENT_SIZE = 250;
@@ -29,6 +29,10 @@ export function createCloudStore(
 ): CloudStore {
   return {
     list: (since) => readLogs(cloudFiles, since, segmentSize),
+
+    async verifyAccount(cursor) {
+      await listVerifiedRoot(cloudFiles, parseCursor(cursor));
+    },
 
     async put(changes, serializedCursor) {
       const cursor = parseCursor(serializedCursor);

@@ -28,9 +28,10 @@ async function readLogFile(files: CloudFiles, path: string, deviceId: string): P
 }
 
 /** No platform call names the iCloud account, so an account is recognized by the logs that it holds. */
-function assertSameAccount(cursor: LogCursor, rootNames: readonly string[]): void {
+export async function listVerifiedRoot(files: CloudFiles, cursor: LogCursor): Promise<string[]> {
+  const rootNames = await files.listDirectory('');
   const knownNames = Object.keys(cursor);
-  if (knownNames.length === 0 || rootNames.some((name) => name in cursor)) return;
+  if (knownNames.length === 0 || rootNames.some((name) => knownNames.includes(name))) return rootNames;
   throw createCloudError('accountChanged', `None of the ${knownNames.length} known log directories exists`);
 }
 
@@ -46,11 +47,11 @@ function selectDirectories(cursor: LogCursor, rootNames: readonly string[]): str
 
 export async function readLogs(files: CloudFiles, since: string, segmentSize: number): Promise<ChangePage> {
   const cursor = parseCursor(since);
-  const rootNames = await files.listDirectory('');
-  assertSameAccount(cursor, rootNames);
+  const rootNames = await listVerifiedRoot(files, cursor);
 
   const entries = new Map(Object.entries(cursor));
   const changes: RawChange[] = [];
+  let readFileCount = 0;
   let waitingFileCount = 0;
   for (const directory of selectDirectories(cursor, rootNames)) {
     const log = parseLogDirectory(directory);
@@ -70,6 +71,7 @@ export async function readLogs(files: CloudFiles, since: string, segmentSize: nu
       if (fileChanges === null) continue;
       changes.push(...fileChanges);
       readNames.add(name);
+      readFileCount += 1;
     }
     waitingFileCount += countWaitingFiles(listedNames, [...readNames]);
     entries.set(directory, createCursorEntry([...readNames], segmentSize));
@@ -78,6 +80,7 @@ export async function readLogs(files: CloudFiles, since: string, segmentSize: nu
     changes,
     cursor: JSON.stringify(Object.fromEntries(entries)),
     hasMore: changes.length >= PAGE_CHANGE_COUNT,
+    readFileCount,
     waitingFileCount,
   };
 }
