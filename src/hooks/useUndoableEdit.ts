@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 
-import type { FindingEdit } from '../services/findings/editFindings';
+import { createReviewedEdit, type FindingEdit } from '../services/findings/editFindings';
 import { applyUndoableEdit, undoEdit } from '../services/review/undoableEdit';
 import { useServiceContext } from './useServiceContext';
 import { useServiceMutation } from './useServiceMutation';
@@ -44,7 +44,7 @@ export function useUndoableEdit(): UndoableEdit {
     (findingIds, subject, onSuccess) =>
       applyEdit({
         findingIds,
-        edit: { needsReview: false, reviewedAt: clock.getTime(), snoozedUntil: null },
+        edit: createReviewedEdit(clock.getTime()),
         message: `${subject} marked reviewed`,
         onSuccess,
       }),

@@ -85,5 +85,13 @@ export function createControls({
         }),
       },
     },
+    {
+      title: 'Database reads',
+      actions: {
+        'Pending reads': () => disk.setDatabaseReadCondition('pending'),
+        'Failing reads': () => disk.setDatabaseReadCondition('failing'),
+        'Normal reads': () => disk.setDatabaseReadCondition('normal'),
+      },
+    },
   ];
 }

@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm';
 import { type Finding, getListField, type ListItem } from '../../domain/records';
 import type { Connection } from '../Database';
 import { findings, reinspectionResults } from '../schema';
-import { countFindings, getFindingIds } from './findings';
+import { countFindings } from './findings';
 
 /** Counts live findings only. */
 export function countFindingsUsingItem(connection: Connection, item: ListItem): Promise<number> {
@@ -31,8 +31,4 @@ export async function getResultIdsWithPreviousStatus(
     .from(reinspectionResults)
     .where(eq(reinspectionResults.previousStatusId, statusId));
   return rows.map((row) => row.id);
-}
-
-export function getInboxFindingIds(connection: Connection): Promise<string[]> {
-  return getFindingIds(connection, eq(findings.needsReview, true));
 }

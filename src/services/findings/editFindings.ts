@@ -45,11 +45,17 @@ export function editFindings(
   );
 }
 
+export function createReviewedEdit(now: number): FindingEdit {
+  return { needsReview: false, reviewedAt: now, snoozedUntil: null };
+}
+
 export function setFindingsReviewed(
   context: ServiceContext,
   findingIds: readonly string[],
   isReviewed: boolean,
 ): Promise<void> {
-  const reviewedAt = isReviewed ? context.clock.getTime() : null;
-  return editFindings(context, findingIds, { needsReview: !isReviewed, reviewedAt });
+  const edit = isReviewed
+    ? createReviewedEdit(context.clock.getTime())
+    : { needsReview: true, reviewedAt: null };
+  return editFindings(context, findingIds, edit);
 }

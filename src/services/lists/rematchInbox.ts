@@ -1,4 +1,5 @@
-import { getInboxFindingIds } from '../../db/queries/listItemUsage';
+import { getFindingIds } from '../../db/queries/findings';
+import { IS_IN_INBOX } from '../../db/queries/inbox';
 import { rematchFindings } from '../findings/rematchFindings';
 import type { ServiceContext } from '../ServiceContext';
 
@@ -7,10 +8,10 @@ const BATCH_SIZE = 25;
 
 /** Matches the Inbox's findings against the current lists, and returns how many had a field changed. */
 export async function rematchInbox(context: ServiceContext): Promise<number> {
-  const findingIds = await context.database.read(getInboxFindingIds);
+  const findingIds = await context.database.read((connection) => getFindingIds(connection, IS_IN_INBOX));
   let changedCount = 0;
-  for (let start = 0; start < findingIds.length; start += BATCH_SIZE) {
-    const batch = findingIds.slice(start, start + BATCH_SIZE);
+  for (let startIndex = 0; startIndex < findingIds.length; startIndex += BATCH_SIZE) {
+    const batch = findingIds.slice(startIndex, startIndex + BATCH_SIZE);
     changedCount += await context.database.write((connection) => rematchFindings(connection, batch));
   }
   return changedCount;
