@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { colors } from '../../constants/theme';
@@ -33,8 +33,9 @@ export function PhotoImage({
   style,
 }: PhotoImageProps): ReactElement {
   const { fileStore } = useServiceContext();
-  const { data: image, error } = useDerivedImage(photo, variant);
+  const { data: image, dataUpdatedAt, error } = useDerivedImage(photo, variant);
   const isDownloading = useIsDownloading(photo.filePath, hasErrorCode(error, 'photoMissing'));
+  const [hasLoadFailed, setHasLoadFailed] = useState(false);
 
   function renderContent(): ReactElement | null {
     if (isDownloading)
@@ -49,6 +50,9 @@ export function PhotoImage({
     }
     return (
       <Image
+        // A cached result can name a deleted file, which the query then renders again at the same path.
+        key={hasLoadFailed ? dataUpdatedAt : undefined}
+        onError={() => setHasLoadFailed(true)}
         testID="photo-image"
         accessibilityLabel=""
         accessibilityIgnoresInvertColors

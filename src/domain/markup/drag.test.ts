@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import type { Shape } from '../records';
-import { applyDrag, startDrag, type Tool } from './drag';
+import { applyDrag, NEW_SHAPE_INDEX, putShape, startDrag, type Tool } from './drag';
 import { decodePoints, getBoundingRect } from './geometry';
 
 const SHEET = { width: 1000, height: 500 };
@@ -30,9 +30,16 @@ test.each<[string, Tool, number | null, Position, Position, object]>([
     null,
     [300, 100],
     [400, 200],
-    { index: 3, points: [0.3, 0.2, 0.4, 0.4] },
+    { index: NEW_SHAPE_INDEX, points: [0.3, 0.2, 0.4, 0.4] },
   ],
-  ['draws freehand over a selected shape', 'path', 0, [300, 100], [400, 200], { index: 3, type: 'path' }],
+  [
+    'draws freehand over a selected shape',
+    'path',
+    0,
+    [300, 100],
+    [400, 200],
+    { index: NEW_SHAPE_INDEX, type: 'path' },
+  ],
   [
     'moves the selected shape with a drawing tool',
     'arrow',
@@ -101,4 +108,17 @@ test('no drag puts a point outside the photo', () => {
     }),
     { numRuns: 1000 },
   );
+});
+
+test('a stroke is appended after one that its scene did not hold yet', () => {
+  const scene = {
+    shapes: [],
+    selectedIndex: null,
+    tool: 'path',
+    color: '#FFFFFF',
+    sheet: SHEET,
+    tolerance: 40,
+  } as const;
+  const drag = startDrag(scene, { x: 0, y: 0 });
+  expect(drag && putShape([ARROW], drag.index, drag.shape)).toMatchObject([ARROW, { type: 'path' }]);
 });

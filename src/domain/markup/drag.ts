@@ -8,7 +8,13 @@ export type Tool = 'select' | ShapeType;
 
 export const DEFAULT_STROKE_WIDTH = 0.009;
 
-/** `index` is where the shape is, or will be, in the photo's shapes. */
+/**
+ * The index of a shape that is being drawn. The UI runtime's shapes can lag behind React's, so their count could
+ * be the index of the previous stroke, which the new one would then replace.
+ */
+export const NEW_SHAPE_INDEX = Number.MAX_SAFE_INTEGER;
+
+/** `index` is the dragged shape's among the photo's shapes. */
 export type Drag =
   | { kind: 'draw'; index: number; start: Point; shape: Shape }
   | ({ kind: 'move'; index: number; start: Point } & MeasuredShape)
@@ -57,7 +63,7 @@ export function startDrag(scene: DragScene, start: Point): Drag | null {
   }
   const points = encodePoints([start], sheet);
   const shape = { type: tool, points, color: scene.color, strokeWidth: DEFAULT_STROKE_WIDTH };
-  return { kind: 'draw', index: shapes.length, start, shape };
+  return { kind: 'draw', index: NEW_SHAPE_INDEX, start, shape };
 }
 
 /** Returns the dragged shape with the finger at `point`. `previousShape` is the last result, or `drag.shape`. */

@@ -15,7 +15,7 @@ import { MarkupEditor } from './MarkupEditor';
 
 export function AnnotateScreen({ route }: RootScreenProps<'Annotate'>): ReactElement {
   const { source, photoId } = route.params;
-  // The editor starts from one reading, which is taken anew for each route: a sync never replaces unsaved work.
+  // The editor keeps the shapes that it starts with, so each route needs a result that is not from the cache.
   const photoQuery = useDatabaseQuery({
     queryKey: ['markupEditorPhoto', route.key, source, photoId],
     tables: [],

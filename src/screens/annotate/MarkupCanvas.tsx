@@ -1,4 +1,4 @@
-import { Canvas, FilterMode, Group, Image, MipmapMode, Picture } from '@shopify/react-native-skia';
+import { Canvas, Group, Picture } from '@shopify/react-native-skia';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -15,12 +15,10 @@ import { measureShape } from '../../services/photos/drawing/measureShape';
 import type { EditorProps } from './EditorProps';
 import type { LabelEdit } from './LabelSheet';
 import { describeShape } from './markupNames';
-import { recordHandles, recordShapes } from './recordPictures';
+import { recordHandles, recordPhoto, recordShapes } from './recordPictures';
 import { useCanvasScene } from './useCanvasScene';
 import { useEditGesture } from './useEditGesture';
 import type { EditorResources } from './useEditorResources';
-
-const PHOTO_SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
 
 interface MarkupCanvasProps extends EditorProps, EditorResources {
   frame: Size;
@@ -83,7 +81,8 @@ export function MarkupCanvas({
       { scale },
     ];
   });
-  const restingPicture = useDerivedValue(() => {
+  const photoPicture = useMemo(() => recordPhoto(drawing, image), [drawing, image]);
+  const staticPicture = useDerivedValue(() => {
     const draggedIndex = drag.get()?.index;
     return recordShapes(
       drawing,
@@ -108,9 +107,9 @@ export function MarkupCanvas({
       <View accessible role="img" aria-label={`Photo with ${description}`} style={StyleSheet.absoluteFill}>
         <Canvas colorSpace="srgb" style={frame}>
           <Group transform={transform}>
-            <Image image={image} rect={sheetRect} fit="fill" sampling={PHOTO_SAMPLING} />
+            <Picture picture={photoPicture} />
             <Group clip={sheetRect}>
-              <Picture picture={restingPicture} />
+              <Picture picture={staticPicture} />
               <Picture picture={draggedPicture} />
             </Group>
             <Picture picture={handlePicture} />

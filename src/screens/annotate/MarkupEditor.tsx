@@ -32,7 +32,8 @@ export function MarkupEditor({ photo, saveShapes }: MarkupEditorProps): ReactEle
   const [state, dispatch] = useReducer(reduceEditorState, createEditorState(photo.shapes, markupColors.red));
   const [labelEdit, setLabelEdit] = useState<LabelEdit | null>(null);
   const saving = useServiceMutation((context, shapes: Shape[]) => saveShapes(context, photo.id, shapes));
-  const hasChanges = state.shapes !== photo.shapes;
+  // Not a comparison with `photo.shapes`, which a sync can change while the editor is open.
+  const hasChanges = state.undoStack.length > 0;
 
   // In an effect, so that the guard has been released by the time the screen closes.
   useEffect(() => {

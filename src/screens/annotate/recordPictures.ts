@@ -1,10 +1,11 @@
-/** The editor's layers. These are worklets, each defined before its first use. */
-import type { SkCanvas, SkPicture } from '@shopify/react-native-skia';
+/** The editor's layers. Those that follow a gesture are worklets, each defined before its first use. */
+import type { SkCanvas, SkImage, SkPicture } from '@shopify/react-native-skia';
 
 import { colors } from '../../constants/theme';
 import { getHandles } from '../../domain/markup/hitTest';
 import type { Shape } from '../../domain/records';
 import type { DrawingContext } from '../../services/photos/drawing/DrawingContext';
+import { drawPhoto } from '../../services/photos/drawing/drawPhoto';
 import { createPaint, drawShape } from '../../services/photos/drawing/drawShape';
 import { measureShape } from '../../services/photos/drawing/measureShape';
 
@@ -24,6 +25,10 @@ function recordPicture({ skia }: DrawingContext, drawContent: (canvas: SkCanvas)
   const picture = recorder.finishRecordingAsPicture();
   recorder.dispose();
   return picture;
+}
+
+export function recordPhoto(drawing: DrawingContext, image: SkImage): SkPicture {
+  return recordPicture(drawing, (canvas) => drawPhoto(canvas, image, drawing.sheet));
 }
 
 export function recordShapes(drawing: DrawingContext, shapes: readonly Shape[]): SkPicture {

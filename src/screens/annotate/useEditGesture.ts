@@ -2,6 +2,7 @@ import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { createOneFingerTap } from '../../components/photos/createOneFingerTap';
 import { applyDrag, putShape, startDrag } from '../../domain/markup/drag';
 import type { EditorState } from '../../domain/markup/editorState';
 import type { Point } from '../../domain/markup/geometry';
@@ -116,7 +117,7 @@ export function useEditGesture({
     })
     .onFinalize(clearDrag);
 
-  const tap = Gesture.Tap()
+  const tap = createOneFingerTap()
     .withTestId('markup-tap')
     .maxDuration(1000)
     .onEnd(({ x, y }, isCompleted) => {

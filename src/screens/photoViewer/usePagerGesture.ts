@@ -3,6 +3,7 @@ import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { createOneFingerTap } from '../../components/photos/createOneFingerTap';
 import { useZoomGesture } from '../../components/photos/useZoomGesture';
 import { clampNumber, type Point } from '../../domain/markup/geometry';
 import {
@@ -85,7 +86,7 @@ export function usePagerGesture({
       if (nextIndex !== index) scheduleOnRN(onSelectIndex, nextIndex);
     });
 
-  const doubleTap = Gesture.Tap()
+  const doubleTap = createOneFingerTap()
     .withTestId('viewer-double-tap')
     .numberOfTaps(2)
     .onEnd(({ x, y }, isCompleted) => {

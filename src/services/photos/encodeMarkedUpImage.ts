@@ -3,8 +3,9 @@ import type { SkImage } from '@shopify/react-native-skia';
 import type { Size } from '../../domain/markup/geometry';
 import type { Shape } from '../../domain/records';
 import type { DrawingContext } from './drawing/DrawingContext';
+import { drawPhoto } from './drawing/drawPhoto';
 import { drawShape } from './drawing/drawShape';
-import { JPEG_FORMAT, LINEAR_FILTER, LINEAR_MIPMAP } from './drawing/skiaEnums';
+import { JPEG_FORMAT } from './drawing/skiaEnums';
 
 /** Returns a JPEG of `image` under `shapes`. It is encoded from pixels, so it has none of the photo's metadata. */
 export function encodeMarkedUpImage(
@@ -18,14 +19,7 @@ export function encodeMarkedUpImage(
   let snapshot: SkImage | undefined;
   try {
     const canvas = surface.getCanvas();
-    const sourceRect = { x: 0, y: 0, width: image.width(), height: image.height() };
-    canvas.drawImageRectOptions(
-      image,
-      sourceRect,
-      { x: 0, y: 0, width, height },
-      LINEAR_FILTER,
-      LINEAR_MIPMAP,
-    );
+    drawPhoto(canvas, image, { width, height });
     canvas.scale(width / drawing.sheet.width, height / drawing.sheet.height);
     for (const shape of shapes) drawShape(drawing, canvas, shape);
     surface.flush();

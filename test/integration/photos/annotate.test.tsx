@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { markupColors } from '../../../src/constants/theme';
@@ -7,6 +7,7 @@ import type { FindingPhoto } from '../../../src/db/queries/photos';
 import type { Shape } from '../../../src/domain/records';
 import { recordHandles, recordShapes } from '../../../src/screens/annotate/recordPictures';
 import { notifyMediaArrival } from '../../../src/services/photos/mediaArrivals';
+import { saveMarkup } from '../../../src/services/photos/saveMarkup';
 import { fillDraft } from '../../support/captureFinding';
 import { capturePhotos, readFindingPhotos } from '../../support/capturePhotos';
 import type { TestContext } from '../../support/createTestContext';
@@ -66,6 +67,28 @@ test('a second finger cancels the stroke', async () => {
   await openEditor();
   await dragFinger([100, 100], [150, 150], [200, 200, 2], [300, 300]);
   expect(await saveShapes()).toEqual([]);
+});
+
+test('a second finger fails the tap, so that a pinch adds no label', async () => {
+  await openEditor();
+  const stateManager = { fail: jest.fn() };
+  const { onTouchesDown } = getByGestureTestId('markup-tap').handlers as Record<
+    string,
+    (...parameters: object[]) => void
+  >;
+  for (const numberOfTouches of [1, 2]) onTouchesDown?.({ numberOfTouches }, stateManager);
+  expect(stateManager.fail).toHaveBeenCalledTimes(1);
+});
+
+test('Save without an edit keeps markup that arrived while the app was away', async () => {
+  await openEditor();
+  await act(async () => {
+    context.appLifecycle.setState('background');
+    await saveMarkup(context, photo.id, [RED_ARROW]);
+    context.appLifecycle.setState('active');
+  });
+  await pressControl('Select', 'radio');
+  expect(await saveShapes()).toEqual([RED_ARROW]);
 });
 
 test('draws in photo coordinates while zoomed in', async () => {

@@ -143,3 +143,14 @@ test('shapes with too few points or no text, as a backup may hold, are drawn wit
   const photo = await capturePhotos(context, { shapes });
   expect(await readColorNames(await renderImage(photo), [{ x: 0.5, y: 0.5 }])).toEqual(['gray']);
 });
+
+test('a thumbnail averages stripes that are finer than its pixels', async () => {
+  const size = { width: 800, height: 80 };
+  const pixels = Uint8Array.from({ length: size.width * size.height }, (_, index) => (index % 2) * 255);
+  const bytes = await sharp(pixels, { raw: { ...size, channels: 1 } })
+    .jpeg({ quality: 100 })
+    .toBuffer();
+  const thumbnail = await renderImage(await capturePhotos(context, { bytes, ...size }), 'thumbnail');
+  // Without mipmaps the moiré has a standard deviation of about 73.
+  expect((await sharp(thumbnail).stats()).channels[0]?.stdev).toBeLessThan(35);
+});

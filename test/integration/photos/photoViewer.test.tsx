@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import type { FindingPhoto } from '../../../src/db/queries/photos';
@@ -79,6 +79,13 @@ test('a missing photo appears once its file arrives', async () => {
   await context.fileStore.moveFile('temporary/download', photo.filePath);
   notifyMediaArrival(context);
   expect(await screen.findByTestId('photo-image')).toBeTruthy();
+});
+
+test('a frame whose file failed to load tries it again', async () => {
+  await openViewer(await capturePhotos(context, {}));
+  const failedImage = await screen.findByTestId('photo-image');
+  fireEvent(failedImage, 'error', { nativeEvent: { error: 'No such file' } });
+  expect(screen.getByTestId('photo-image') === failedImage).toBe(false);
 });
 
 test('gestures capture only what the UI runtime can use', async () => {
