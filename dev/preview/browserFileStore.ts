@@ -1,6 +1,6 @@
 import { del, delMany, entries, set } from 'idb-keyval';
 
-import type { FileEntry, FileStore } from '../../src/platform/FileStore';
+import type { FileStore } from '../../src/platform/FileStore';
 import { assertRelativePath } from '../../src/platform/relativePath';
 import { fetchBlob } from './fetchBlob';
 import { computeMd5 } from './md5';
@@ -70,12 +70,8 @@ export async function openBrowserFileStore(): Promise<Omit<FileStore, 'getFreeBy
       for (const deletedPath of paths) blobs.delete(deletedPath);
     },
     async listDirectory(path) {
-      const children = new Map<string, FileEntry>();
-      for (const descendant of listDescendants(path)) {
-        const [name = '', ...rest] = descendant.slice(path.length + 1).split('/');
-        children.set(name, { name, isDirectory: rest.length > 0 });
-      }
-      return [...children.values()];
+      const names = listDescendants(path).map((key) => key.slice(path.length + 1).replace(/\/.*/, ''));
+      return [...new Set(names)];
     },
   };
 }

@@ -7,8 +7,9 @@ const WRITE_BUFFER_BYTES = 8 * 1024 * 1024;
 
 async function listFiles(fileStore: FileStore, directory: string): Promise<string[]> {
   const paths: string[] = [];
-  for (const { name, isDirectory } of await fileStore.listDirectory(directory)) {
+  for (const name of await fileStore.listDirectory(directory)) {
     const path = `${directory}/${name}`;
+    const isDirectory = (await fileStore.getFileSize(path)) === null;
     paths.push(...(isDirectory ? await listFiles(fileStore, path) : [path]));
   }
   return paths;

@@ -84,8 +84,8 @@ export function createStandInCloudFiles(
     isConfigured: () => cloud.getCondition() !== 'notConfigured',
     signIn: null,
     async listDirectory(path) {
-      const entries = await (await beginCall('listDirectory', path)).listDirectory(path);
-      return entries.map((entry) => entry.name).filter((name) => !name.endsWith(LATE_SUFFIX));
+      const names = await (await beginCall('listDirectory', path)).listDirectory(path);
+      return names.filter((name) => !name.endsWith(LATE_SUFFIX));
     },
     async readText(path) {
       const backend = await beginCall('readText', path);
@@ -114,8 +114,8 @@ export function createStandInCloudFiles(
     async showLateFiles(predicate = () => true) {
       const backend = getAccountBackend();
       for (const directory of await backend.listDirectory('')) {
-        for (const { name } of await backend.listDirectory(directory.name)) {
-          const path = `${directory.name}/${name.slice(0, -LATE_SUFFIX.length)}`;
+        for (const name of await backend.listDirectory(directory)) {
+          const path = `${directory}/${name.slice(0, -LATE_SUFFIX.length)}`;
           if (name.endsWith(LATE_SUFFIX) && predicate(path)) await backend.moveFile(path + LATE_SUFFIX, path);
         }
       }

@@ -1,8 +1,3 @@
-export interface FileEntry {
-  name: string;
-  isDirectory: boolean;
-}
-
 /**
  * The app's document directory. Every `path` is relative to it, because its absolute location changes between
  * iOS updates. A method that writes creates the parent directories and replaces an existing file.
@@ -28,6 +23,6 @@ export interface FileStore {
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Deletes a file, or a directory with its content. A missing `path` is not an error. */
   deletePath(path: string): Promise<void>;
-  /** Returns the direct children of `path`, or no entries when it is missing. */
-  listDirectory(path: string): Promise<FileEntry[]>;
+  /** Returns the names of the direct children of `path`, or none when it is missing. */
+  listDirectory(path: string): Promise<string[]>;
 }

@@ -33,8 +33,8 @@ function readStoredData(page: Page) {
 
     const checksums: Record<string, string> = {};
     for (const directory of await fileStore.listDirectory('media')) {
-      for (const { name } of await fileStore.listDirectory(`media/${directory.name}`)) {
-        const path = `media/${directory.name}/${name}`;
+      for (const name of await fileStore.listDirectory(`media/${directory}`)) {
+        const path = `media/${directory}/${name}`;
         const digest = await crypto.subtle.digest('SHA-256', (await fileStore.readBytes(path)).slice());
         checksums[path] = new Uint8Array(digest).join();
       }

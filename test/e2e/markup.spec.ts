@@ -13,7 +13,7 @@ test.use({ hasTouch: true });
 function readOriginal(page: Page): Promise<Size & { checksum: string }> {
   return page.evaluate(async () => {
     const { fileStore } = window.snagwren;
-    const path = `media/photos/${(await fileStore.listDirectory('media/photos'))[0]?.name}`;
+    const path = `media/photos/${(await fileStore.listDirectory('media/photos'))[0]}`;
     const { width, height } = await createImageBitmap(await (await fetch(fileStore.getUri(path))).blob());
     return { width, height, checksum: await fileStore.getChecksum(path) };
   });

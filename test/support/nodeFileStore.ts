@@ -44,9 +44,7 @@ export function createNodeFileStore(documentDirectory: string): Omit<FileStore, 
     deletePath: async (path) => rm(getAbsolutePath(path), { recursive: true, force: true }),
     async listDirectory(path) {
       const absolutePath = getAbsolutePath(path);
-      if (!existsSync(absolutePath)) return [];
-      const entries = await readdir(absolutePath, { withFileTypes: true });
-      return entries.map((entry) => ({ name: entry.name, isDirectory: entry.isDirectory() }));
+      return existsSync(absolutePath) ? readdir(absolutePath) : [];
     },
   };
 }

@@ -4,15 +4,12 @@ const ROOT = 'file:///documents/';
 const mockDisk = { fileSizes: new Map(), directories: new Set(), maxWriteSize: Infinity };
 
 // As in the native code: a write needs its parent directory, deleting a missing path throws, and a move
-// deletes its destination before it opens its source.
+// deletes its destination before it opens its source. A `content://` source is a pipe, whose size is 0.
 jest.mock('expo-file-system', () => {
   const getParentUri = (uri) => uri.slice(0, uri.lastIndexOf('/'));
   class Directory {
     constructor(uri) {
       this.uri = uri;
-    }
-    get name() {
-      return this.uri.split('/').at(-1);
     }
     get exists() {
       return mockDisk.directories.has(this.uri);
@@ -20,24 +17,10 @@ jest.mock('expo-file-system', () => {
     create() {
       mockDisk.directories.add(this.uri);
     }
-    delete() {
-      if (!mockDisk.directories.delete(this.uri)) throw new Error('path does not exist');
-    }
-    list() {
-      const isChild = (uri) => getParentUri(uri) === this.uri;
-      return [
-        ...[...mockDisk.directories].filter(isChild).map((uri) => new Directory(uri)),
-        ...[...mockDisk.fileSizes.keys()].filter(isChild).map((uri) => new File(uri)),
-      ];
-    }
   }
   class File {
-    md5 = null;
     constructor(uri) {
       this.uri = uri;
-    }
-    get name() {
-      return this.uri.split('/').at(-1);
     }
     get exists() {
       return mockDisk.fileSizes.has(this.uri);
@@ -62,7 +45,7 @@ jest.mock('expo-file-system', () => {
       if (destination.exists && !options?.overwrite) throw new Error('destination already exists');
       mockDisk.fileSizes.delete(destination.uri);
       if (!this.exists) throw new Error('source does not exist');
-      destination.write(new Uint8Array(this.size));
+      destination.write(new Uint8Array(this.uri.startsWith('content://') ? 0 : this.size));
     }
     async move(destination, options) {
       await this.copy(destination, options);
@@ -71,6 +54,20 @@ jest.mock('expo-file-system', () => {
   }
   return { Directory, File, Paths: { document: { uri: 'file:///documents/' } } };
 });
+
+// The mock above has no `md5`, `list` or directory `delete`, so that a blocking call fails its test.
+jest.mock('expo-file-system/legacy', () => ({
+  copyAsync: async ({ from, to }) => mockDisk.fileSizes.set(to, mockDisk.fileSizes.get(from)),
+  deleteAsync: async (uri) => mockDisk.directories.delete(uri),
+  getInfoAsync: async (uri, { md5 }) =>
+    mockDisk.fileSizes.has(uri) ? { exists: true, md5: md5 ? 'digest' : undefined } : { exists: false },
+  async readDirectoryAsync(uri) {
+    if (!mockDisk.directories.has(uri)) throw new Error('directory does not exist');
+    return [...mockDisk.directories, ...mockDisk.fileSizes.keys()]
+      .filter((childUri) => childUri.slice(0, childUri.lastIndexOf('/')) === uri)
+      .map((childUri) => childUri.slice(uri.length + 1));
+  },
+}));
 
 beforeEach(() => {
   Object.assign(mockDisk, { fileSizes: new Map(), directories: new Set(), maxWriteSize: Infinity });
@@ -111,12 +108,15 @@ test('moveFromUri replaces the destination and removes the source', async () => 
   expect([...mockDisk.fileSizes]).toEqual([[`${ROOT}media/a.jpg`, 9]]);
 });
 
-test('copyFromUri keeps the source', async () => {
-  mockDisk.fileSizes.set('content://picked/1', 9);
+test.each(['content://picked/1', 'file:///cache/a.zip'])('copyFromUri copies all of %s', async (uri) => {
+  mockDisk.fileSizes.set(uri, 9);
 
-  await deviceFileStore.copyFromUri('content://picked/1', 'temporary/backup.zip');
+  await deviceFileStore.copyFromUri(uri, 'temporary/backup.zip');
 
-  expect([...mockDisk.fileSizes.keys()]).toEqual(['content://picked/1', `${ROOT}temporary/backup.zip`]);
+  expect([...mockDisk.fileSizes]).toEqual([
+    [uri, 9],
+    [`${ROOT}temporary/backup.zip`, 9],
+  ]);
 });
 
 test('moving a missing file keeps the destination', async () => {
@@ -138,12 +138,24 @@ test('getChecksum rejects for a file that cannot be read', async () => {
   await expect(deviceFileStore.getChecksum('media/a.jpg')).rejects.toThrow('missing or unreadable');
 });
 
-test('listDirectory tells files from directories', async () => {
+test('getChecksum returns the MD5 digest', async () => {
+  await deviceFileStore.writeFile('media/a.jpg', 'a');
+
+  expect(await deviceFileStore.getChecksum('media/a.jpg')).toBe('digest');
+});
+
+test('listDirectory returns the names of files and directories', async () => {
   await deviceFileStore.writeFile('media/photos/a.jpg', 'a');
   await deviceFileStore.writeFile('media/b.txt', 'b');
 
-  expect(await deviceFileStore.listDirectory('media')).toEqual([
-    { name: 'photos', isDirectory: true },
-    { name: 'b.txt', isDirectory: false },
-  ]);
+  expect(await deviceFileStore.listDirectory('media')).toEqual(['photos', 'b.txt']);
+});
+
+test.each(['media/photos', 'media/b.txt'])('deletePath deletes %s', async (path) => {
+  await deviceFileStore.writeFile('media/photos/a.jpg', 'a');
+  await deviceFileStore.writeFile('media/b.txt', 'b');
+
+  await deviceFileStore.deletePath(path);
+
+  expect(await deviceFileStore.listDirectory('media')).toHaveLength(1);
 });

@@ -1,4 +1,9 @@
+/**
+ * `File.md5`, `Directory.list` and `Directory.delete` block the JavaScript thread: for several frames on one
+ * photo, and for seconds on thousands. Their `legacy` counterparts run on a native thread.
+ */
 import { Directory, File, Paths } from 'expo-file-system';
+import { copyAsync, deleteAsync, getInfoAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 
 import type { FileStore } from '../FileStore';
 import { assertRelativePath } from '../relativePath';
@@ -11,6 +16,10 @@ function getUri(path: string): string {
 
 function getFile(path: string): File {
   return new File(getUri(path));
+}
+
+function isDirectory(path: string): boolean {
+  return new Directory(getUri(path)).exists;
 }
 
 function prepareDestination(path: string): File {
@@ -42,9 +51,9 @@ export const deviceFileStore: FileStore = {
     return file.exists ? file.size : null;
   },
   async getChecksum(path) {
-    const { md5 } = getFile(path);
-    if (md5 === null) throw new Error(`File "${path}" is missing or unreadable`);
-    return md5;
+    const info = await getInfoAsync(getUri(path), { md5: true });
+    if (!info.exists || !info.md5) throw new Error(`File "${path}" is missing or unreadable`);
+    return info.md5;
   },
   getFreeBytes: async () => Paths.availableDiskSpace,
   readBytes: async (path) => getFile(path).bytes(),
@@ -61,7 +70,10 @@ export const deviceFileStore: FileStore = {
     await assertFileExists(new File(sourceUri)).move(prepareDestination(path), { overwrite: true });
   },
   async copyFromUri(sourceUri, path) {
-    await new File(sourceUri).copy(prepareDestination(path), { overwrite: true });
+    const destination = prepareDestination(path);
+    // `File.copy` trusts the descriptor's size, which is 0 when an Android provider streams through a pipe.
+    if (sourceUri.startsWith('content://')) await copyAsync({ from: sourceUri, to: destination.uri });
+    else await new File(sourceUri).copy(destination, { overwrite: true });
   },
   async moveFile(sourcePath, destinationPath) {
     await assertFileExists(getFile(sourcePath)).move(prepareDestination(destinationPath), {
@@ -69,13 +81,9 @@ export const deviceFileStore: FileStore = {
     });
   },
   async deletePath(path) {
-    const directory = new Directory(getUri(path));
-    const entry = directory.exists ? directory : getFile(path);
-    if (entry.exists) entry.delete();
+    const file = getFile(path);
+    if (file.exists) file.delete();
+    else if (isDirectory(path)) await deleteAsync(getUri(path), { idempotent: true });
   },
-  async listDirectory(path) {
-    const directory = new Directory(getUri(path));
-    if (!directory.exists) return [];
-    return directory.list().map((entry) => ({ name: entry.name, isDirectory: entry instanceof Directory }));
-  },
+  listDirectory: async (path) => (isDirectory(path) ? readDirectoryAsync(getUri(path)) : []),
 };

@@ -20,9 +20,9 @@ export async function exportRawFiles(dependencies: Dependencies, options: TaskOp
   const { clock, fileStore } = dependencies;
   await assertDeviceOwner(dependencies);
   await fileStore.deletePath(EXPORT_DIRECTORY);
-  const databaseEntries = await fileStore.listDirectory(DIRECTORIES.database);
+  const databaseFileNames = await fileStore.listDirectory(DIRECTORIES.database);
   const paths = [
-    ...databaseEntries.map(({ name }) => `${DIRECTORIES.database}/${name}`),
+    ...databaseFileNames.map((name) => `${DIRECTORIES.database}/${name}`),
     ...(await listMediaFiles(fileStore)),
   ];
   if (paths.length === 0) {

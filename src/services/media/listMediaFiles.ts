@@ -5,10 +5,8 @@ import type { FileStore } from '../../platform/FileStore';
 export async function listMediaFiles(fileStore: FileStore): Promise<string[]> {
   let paths: string[] = [];
   for (const directory of MEDIA_DIRECTORIES) {
-    const entries = await fileStore.listDirectory(directory);
-    paths = paths.concat(
-      entries.filter((entry) => !entry.isDirectory).map(({ name }) => `${directory}/${name}`),
-    );
+    const names = await fileStore.listDirectory(directory);
+    paths = paths.concat(names.map((name) => `${directory}/${name}`));
   }
   return paths;
 }

@@ -24,7 +24,7 @@ function runJob(job: BackgroundJob = createDerivedImageJob(context)): Promise<vo
 }
 
 async function listDerivedPaths(): Promise<string[]> {
-  return (await context.fileStore.listDirectory('derived')).map(({ name }) => `derived/${name}`).sort();
+  return (await context.fileStore.listDirectory('derived')).map((name) => `derived/${name}`).sort();
 }
 
 function getExpectedPaths(photo: AnnotatedPhoto): string[] {

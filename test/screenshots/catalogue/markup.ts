@@ -20,7 +20,7 @@ async function openViewer(page: Page): Promise<void> {
 async function corruptOriginals(page: Page): Promise<void> {
   await page.evaluate(async () => {
     const { fileStore } = window.snagwren;
-    for (const { name } of await fileStore.listDirectory('media/photos')) {
+    for (const name of await fileStore.listDirectory('media/photos')) {
       await fileStore.writeFile(`media/photos/${name}`, 'not an image');
     }
   });
