@@ -13,6 +13,7 @@ import { createStandInNotifications } from './notifications';
 import { createStandInPermissions } from './permissions';
 import { createStandInSecureStore } from './secureStore';
 import { createStandInTranscriber } from './transcriber';
+import { createStandInWakeLock } from './wakeLock';
 
 interface SharedStandInOptions {
   getBaseTime: () => number;
@@ -43,5 +44,6 @@ export function createSharedStandIns({
     permissions,
     secureStore: createStandInSecureStore(storage),
     transcriber: createStandInTranscriber(),
+    wakeLock: createStandInWakeLock(),
   };
 }

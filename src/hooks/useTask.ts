@@ -1,5 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
+import type { Dependencies } from '../platform/Dependencies';
+import { runWithWakeLock } from '../platform/WakeLock';
 import type { TaskOptions } from '../services/backup/progress';
 
 export type TaskState<Result> =
@@ -16,8 +18,8 @@ interface Task<Result> {
   resetTask: () => void;
 }
 
-/** Runs a long service with progress. Unmounting aborts it. It needs no open database. */
-export function useTask<Result>(logError: (error: unknown) => void): Task<Result> {
+/** Runs a long service with progress, and keeps the screen on. Unmounting aborts it. It needs no open database. */
+export function useTask<Result>({ logError, wakeLock }: Dependencies): Task<Result> {
   const [state, setState] = useState<TaskState<Result>>({ status: 'idle' });
   const controllerRef = useRef<AbortController | null>(null);
   useEffect(() => () => controllerRef.current?.abort(), []);
@@ -46,7 +48,7 @@ export function useTask<Result>(logError: (error: unknown) => void): Task<Result
     }
 
     setState({ status: 'running', fraction: 0 });
-    run({ onProgress, signal: controller.signal }).then(
+    runWithWakeLock(wakeLock, () => run({ onProgress, signal: controller.signal })).then(
       (result) => settleTask({ status: 'succeeded', result }),
       (error: unknown) => settleTask({ status: 'failed', error }),
     );

@@ -26,6 +26,7 @@ import type { SecureStore } from './SecureStore';
 import type { ShareSheet } from './ShareSheet';
 import type { SqlExecutor } from './SqlExecutor';
 import type { Transcriber } from './Transcriber';
+import type { WakeLock } from './WakeLock';
 
 /** Everything that touches the device. An entry point builds it and hands it to `<App>`. */
 export interface Dependencies {
@@ -60,4 +61,5 @@ export interface Dependencies {
   secureStore: SecureStore;
   shareSheet: ShareSheet;
   transcriber: Transcriber;
+  wakeLock: WakeLock;
 }

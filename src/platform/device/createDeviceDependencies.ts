@@ -24,6 +24,7 @@ import { deviceSecureStore } from './deviceSecureStore';
 import { deviceShareSheet } from './deviceShareSheet';
 import { openDeviceSqlExecutor } from './deviceSqlExecutor';
 import { deviceTranscriber } from './deviceTranscriber';
+import { createDeviceWakeLock } from './deviceWakeLock';
 import { unavailableBilling } from './unavailableBilling';
 import { loadDeviceReportFonts } from './loadDeviceReportFonts';
 
@@ -33,6 +34,7 @@ function logError(error: unknown): void {
 }
 
 export function createDeviceDependencies(): Dependencies {
+  const wakeLock = createDeviceWakeLock(logError);
   return {
     appLifecycle: deviceAppLifecycle,
     appLock: deviceAppLock,
@@ -58,9 +60,10 @@ export function createDeviceDependencies(): Dependencies {
     permissions: devicePermissions,
     photoLibrary: devicePhotoLibrary,
     printer: createDevicePrinter(),
-    recorder: createDeviceRecorder(logError),
+    recorder: createDeviceRecorder(wakeLock),
     secureStore: deviceSecureStore,
     shareSheet: deviceShareSheet,
     transcriber: deviceTranscriber,
+    wakeLock,
   };
 }

@@ -6,10 +6,10 @@ import {
   type RecordingOptions,
   type RecordingStatus,
 } from 'expo-audio';
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
 
 import type { ActiveRecording, Recorder, RecorderStatus } from '../Recorder';
+import type { WakeLock } from '../WakeLock';
 import { setAudioMode, VOICE_FORMAT } from './audioSettings';
 
 const RECORDING_OPTIONS: RecordingOptions = {
@@ -27,7 +27,6 @@ const RECORDING_OPTIONS: RecordingOptions = {
 const SILENCE_DECIBELS = -55;
 /** How long `stopRecording` waits for the event that reports an error. Without the event the file is kept. */
 const FINISH_EVENT_TIMEOUT_MS = 1000;
-const KEEP_AWAKE_TAG = 'recording';
 
 function createActiveRecording(recorder: AudioRecorder, uri: string): ActiveRecording {
   let durationSec = 0;
@@ -98,15 +97,15 @@ async function startRecording(): Promise<ActiveRecording> {
 }
 
 /** The screen stays on during a recording, because the automatic lock would end it. */
-export function createDeviceRecorder(logError: (error: unknown) => void): Recorder {
+export function createDeviceRecorder(wakeLock: WakeLock): Recorder {
   return {
     async startRecording() {
       const recording = await startRecording();
-      activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(logError);
+      const releaseWakeLock = wakeLock.acquire();
       return {
         ...recording,
         stopRecording() {
-          deactivateKeepAwake(KEEP_AWAKE_TAG).catch(logError);
+          releaseWakeLock();
           return recording.stopRecording();
         },
       };

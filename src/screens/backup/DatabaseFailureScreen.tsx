@@ -24,7 +24,7 @@ interface RawFilesStepProps {
 }
 
 function RawFilesStep({ dependencies, archive, onDone }: RawFilesStepProps): ReactElement {
-  const { state, startTask } = useTask<boolean>(dependencies.logError);
+  const { state, startTask } = useTask<boolean>(dependencies);
   return (
     <StepLayout
       title={TITLE}
@@ -62,7 +62,7 @@ export function DatabaseFailureScreen({
   error,
   onRetry,
 }: DatabaseFailureScreenProps): ReactElement {
-  const { state, startTask, resetTask } = useTask<ArchiveFile>(dependencies.logError);
+  const { state, startTask, resetTask } = useTask<ArchiveFile>(dependencies);
 
   if (state.status === 'running') {
     return (

@@ -57,7 +57,7 @@ function ExportIntroStep({ onStart }: { onStart: () => void }): ReactElement {
 
 export function ExportBackupScreen(): ReactElement {
   const context = useServiceContext();
-  const { state, startTask, resetTask } = useTask<ExportedBackup>(context.logError);
+  const { state, startTask, resetTask } = useTask<ExportedBackup>(context);
   const startExport = (): void => startTask((options) => exportBackup(context, options));
 
   switch (state.status) {

@@ -28,7 +28,7 @@ function describeFailure(error: unknown): { heading: string; detail: string } {
 
 export function RestoreBackupScreen(): ReactElement {
   const context = useServiceContext();
-  const { state, startTask, resetTask } = useTask<StagedBackup>(context.logError);
+  const { state, startTask, resetTask } = useTask<StagedBackup>(context);
   const picking = useServiceMutation(({ documentPicker }) => documentPicker.pickDocument(), {
     onSuccess: (document) => {
       if (document) startTask((options) => stageBackup(context, document, options));

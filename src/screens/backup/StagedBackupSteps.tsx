@@ -29,7 +29,7 @@ export function StagedBackupSteps({ backup, onStartOver }: StagedBackupStepsProp
   const context = useServiceContext();
   const navigation = useAppNavigation();
   const { showToast } = useToast();
-  const { state, startTask } = useTask<RestoreResult>(context.logError);
+  const { state, startTask } = useTask<RestoreResult>(context);
 
   usePreventRemove(state.status === 'running', () =>
     showToast({ message: 'The backup is still being restored.', tone: 'info' }),

@@ -6,6 +6,7 @@ import { useIsLocked } from '../../hooks/useIsLocked';
 import { useShareReport } from '../../hooks/useReports';
 import { useServiceMutation } from '../../hooks/useServiceMutation';
 import { useToast } from '../../hooks/useToast';
+import { runWithWakeLock } from '../../platform/WakeLock';
 import { generateReport, type GeneratedReports } from '../../services/report/generateReport';
 
 interface ReportGeneration {
@@ -33,12 +34,14 @@ export function useReportGeneration(): ReportGeneration {
 
   const generation = useServiceMutation(
     (context, { request, controller: { signal } }: Run) =>
-      generateReport(context, request, {
-        signal,
-        onProgress(fraction) {
-          if (!signal.aborted) setPercent(Math.floor(fraction * 100));
-        },
-      }),
+      runWithWakeLock(context.wakeLock, () =>
+        generateReport(context, request, {
+          signal,
+          onProgress(fraction) {
+            if (!signal.aborted) setPercent(Math.floor(fraction * 100));
+          },
+        }),
+      ),
     {
       onSuccess(generated, { request, controller }) {
         if (controller.signal.aborted) return;

@@ -1,4 +1,5 @@
 import type { Dependencies } from '../../platform/Dependencies';
+import { runWithWakeLock } from '../../platform/WakeLock';
 import type { ServiceContext } from '../ServiceContext';
 import { changeSettings } from '../settings/changeSettings';
 import type { ExportedBackup } from './exportBackup';
@@ -6,12 +7,13 @@ import type { ArchiveFile } from './writeArchive';
 
 /** Returns false when the user cancels the picker. */
 export async function saveArchive(
-  { directoryPicker }: Dependencies,
+  { directoryPicker, wakeLock }: Dependencies,
   { path }: ArchiveFile,
 ): Promise<boolean> {
   const directory = await directoryPicker.pickDirectory();
-  await directory?.copyFile(path);
-  return directory !== null;
+  if (directory === null) return false;
+  await runWithWakeLock(wakeLock, () => directory.copyFile(path));
+  return true;
 }
 
 export function shareArchive(
