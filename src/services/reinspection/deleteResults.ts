@@ -1,11 +1,12 @@
 /**
  * Deleting a re-inspection puts back the statuses that it changed, and restoring it changes them again. For
- * that, a deleted result's `previousStatusId` holds the status that its finding had just before the deletion.
+ * that, a deleted `fixed` result's `previousStatusId` holds the status that its finding had just before the deletion.
  */
 import type { Connection } from '../../db/Database';
 import { getListItems } from '../../db/queries/listItems';
 import { getRecords, updateRecords } from '../../db/queries/records';
 import { getResultPhotoIds, getSiblingResults, getVisitResults } from '../../db/queries/reinspectionResults';
+import { getNextVisit } from '../../db/queries/visits';
 import { addManualFields } from '../../domain/manualFields';
 import type { Finding, ReinspectionResult } from '../../domain/records';
 import { getStatusWithoutResult } from '../../domain/reinspection';
@@ -15,7 +16,7 @@ import type { WriteOrigin } from '../../domain/updatedAt';
 
 type StatusRule = (result: ReinspectionResult, finding: Finding) => string | null;
 
-/** Gives each checked result's finding the status that `getStatusId` returns, and the result the replaced one. */
+/** Gives each checked result's finding the status that `getStatusId` returns, and a `fixed` result the replaced one. */
 async function swapStatuses(
   connection: Connection,
   results: readonly ReinspectionResult[],
@@ -37,6 +38,7 @@ async function swapStatuses(
     if (statusId === finding.statusId) continue;
     const manualFields = addManualFields(finding.manualFields, ['statusId']);
     await updateRecords(connection, 'finding', [finding.id], { statusId, manualFields }, origin);
+    if (result.outcome !== 'fixed') continue;
     await updateRecords(
       connection,
       'reinspectionResult',
@@ -85,7 +87,10 @@ export async function deleteVisitResults(
   await setDeletedAt(connection, results, { from: null, to: deletedAt }, origin);
 }
 
-/** Restores the results and photos that were deleted with a visit at `deletedAt`. */
+/**
+ * Restores the results and photos that were deleted with a visit at `deletedAt`. The statuses stay as they are
+ * when a later visit follows it, because that visit's results are newer.
+ */
 export async function restoreVisitResults(
   connection: Connection,
   visitId: string,
@@ -95,9 +100,12 @@ export async function restoreVisitResults(
   const deletedResults = await getVisitResults(connection, visitId, deletedAt);
   const listItems = await getListItems(connection);
   const getStatusId: StatusRule = ({ outcome, previousStatusId }, { statusId }) => {
+    if (outcome === 'notFixed') return statusId === previousStatusId ? null : statusId;
     if (isDoneStatus(statusId, listItems)) return statusId;
-    return outcome === 'fixed' && isDoneStatus(previousStatusId, listItems) ? previousStatusId : statusId;
+    return isDoneStatus(previousStatusId, listItems) ? previousStatusId : statusId;
   };
-  await swapStatuses(connection, deletedResults, getStatusId, origin);
+  if ((await getNextVisit(connection, visitId)) === null) {
+    await swapStatuses(connection, deletedResults, getStatusId, origin);
+  }
   await setDeletedAt(connection, deletedResults, { from: deletedAt, to: null }, origin);
 }

@@ -19,8 +19,8 @@ export interface OutcomeChange {
   resultId: string;
   /** `pending` undoes an earlier outcome. */
   outcome: ReinspectionOutcome;
-  /** The user's answer to a `doneStatusRequired` error. */
-  doneStatusId?: string;
+  /** The status for `fixed`: the answer to a `doneStatusRequired` error, or the one that an undo puts back. */
+  doneStatusId?: string | null;
 }
 
 async function requireResult(connection: Connection, resultId: string): Promise<ReinspectionResult> {
@@ -37,7 +37,7 @@ async function requireDoneStatusId(
   connection: Connection,
   visitId: string,
   listItems: readonly ListItem[],
-  chosenStatusId: string | undefined,
+  chosenStatusId: OutcomeChange['doneStatusId'],
 ): Promise<string> {
   const statusId = getObviousDoneStatusId(
     listItems,
@@ -58,7 +58,6 @@ export function recordOutcome(
 ): Promise<void> {
   return context.database.write(async (connection) => {
     const result = await requireResult(connection, resultId);
-    if (result.outcome === outcome) return;
     if ((await getNextVisit(connection, result.visitId)) !== null) {
       throw new AppError('visitReinspected', `Visit "${result.visitId}" is followed by another visit`, {
         userMessage: 'This visit has been re-inspected since, so its results can’t change.',
@@ -66,6 +65,11 @@ export function recordOutcome(
     }
     const finding = await requireRecord(connection, 'finding', result.findingId);
     const listItems = await getListItems(connection);
+    // A repeated outcome matters only when the user has since given the finding a status that contradicts it.
+    const isStatusConsistent =
+      outcome === 'pending' || isDoneStatus(finding.statusId, listItems) === (outcome === 'fixed');
+    if (result.outcome === outcome && isStatusConsistent) return;
+
     const baseStatusId = getStatusWithoutResult(result, finding.statusId, listItems);
     const isBaseDone = isDoneStatus(baseStatusId, listItems);
 

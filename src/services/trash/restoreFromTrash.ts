@@ -8,6 +8,7 @@ import { isBareTombstone } from '../../domain/tombstones';
 import type { TrashItemKey } from '../../domain/trashItem';
 import { createUserWrite, type WriteOrigin } from '../../domain/updatedAt';
 import { restoreVisitResults } from '../reinspection/deleteResults';
+import { relinkVisit } from '../reinspection/relinkVisit';
 import type { ServiceContext } from '../ServiceContext';
 
 const UNDELETION = { deletedAt: null, trashedAt: null };
@@ -37,7 +38,19 @@ async function undeleteFindings(
   await deletePurgeMarks(connection, 'finding', ids);
 }
 
-/** Restores the visit without its findings, unless it is live. */
+/** Restores a visit with the findings that were deleted with it, unless it is live or purged. */
+async function undeleteWholeVisit(
+  connection: Connection,
+  visitId: string,
+  origin: WriteOrigin,
+): Promise<void> {
+  const [visit] = await getRecords(connection, 'visit', [visitId]);
+  if (!visit || isBareTombstone('visit', visit)) return;
+  await undeleteFindings(connection, await getFindingIdsDeletedWithVisits(connection, [visitId]), origin);
+  await undeleteVisit(connection, visitId, origin);
+}
+
+/** Restores the visit without its findings, unless it is live. A re-inspection brings back the visits before it. */
 export async function undeleteVisit(
   connection: Connection,
   visitId: string,
@@ -45,6 +58,8 @@ export async function undeleteVisit(
 ): Promise<void> {
   const [visit] = await getRecords(connection, 'visit', [visitId]);
   if (!visit || visit.deletedAt === null) return;
+  if (visit.previousVisitId !== null) await undeleteWholeVisit(connection, visit.previousVisitId, origin);
+  await relinkVisit(connection, visit, origin);
   const name = isBareTombstone('visit', visit) ? PURGED_VISIT_NAME : visit.name;
   await updateRecords(connection, 'visit', [visitId], { ...UNDELETION, name }, origin);
   await deletePurgeMarks(connection, 'visit', [visitId]);
@@ -57,8 +72,8 @@ export function restoreFromTrash(context: ServiceContext, { entity, id }: TrashI
   return context.database.write(async (connection) => {
     const origin = createUserWrite(context.clock.getTime());
     const record = await requireTrashedRecord(connection, entity, id);
-    const findingIds = entity === 'finding' ? [id] : await getFindingIdsDeletedWithVisits(connection, [id]);
-    await undeleteVisit(connection, 'visitId' in record ? record.visitId : id, origin);
-    await undeleteFindings(connection, findingIds, origin);
+    if (!('visitId' in record)) return undeleteWholeVisit(connection, id, origin);
+    await undeleteVisit(connection, record.visitId, origin);
+    await undeleteFindings(connection, [id], origin);
   });
 }
