@@ -5,10 +5,14 @@ import { isDoneStatus } from './review';
 
 export const FIXED_STATUS_NAME = 'Fixed';
 
-export const OUTCOME_LABELS: Record<ReinspectionOutcome, string> = {
+/** What a re-inspection says of a finding: a carried one's outcome, or that it was captured on this visit. */
+export type VisitOutcome = ReinspectionOutcome | 'new';
+
+export const OUTCOME_LABELS: Record<VisitOutcome, string> = {
   pending: 'Not checked',
   fixed: 'Fixed',
   notFixed: 'Not fixed',
+  new: 'New',
 };
 
 const NAME_SUFFIX_PATTERN = /, re-inspection(?: (\d+))?$/;

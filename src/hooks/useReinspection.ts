@@ -4,13 +4,15 @@ import { FINDING_SUMMARY_TABLES, getFindingSummary } from '../db/queries/finding
 import { getFindingPhotos, type FindingPhoto } from '../db/queries/photos';
 import {
   getOutcomeCounts,
+  getVisitResults,
   getWalkItems,
   type OutcomeCounts,
   type WalkItem,
 } from '../db/queries/reinspectionResults';
 import { getNextVisit } from '../db/queries/visits';
 import type { FindingSummary } from '../domain/findingSummary';
-import type { Visit } from '../domain/records';
+import type { Finding, Visit } from '../domain/records';
+import type { VisitOutcome } from '../domain/reinspection';
 import { getFindingHistory, type HistoryEntry } from '../services/reinspection/getFindingHistory';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
@@ -26,6 +28,21 @@ export function useWalkItems(visitId: string): UseQueryResult<WalkItem[]> {
     tables: ['reinspection_results', 'findings', 'list_items'],
     query: (connection) => getWalkItems(connection, visitId),
   });
+}
+
+/** Returns a function that gives a finding's outcome on `visit`, or undefined when it is not a re-inspection. */
+export function useVisitOutcomes(visit: Visit): (finding: Finding) => VisitOutcome | undefined {
+  const isReinspection = visit.previousVisitId !== null;
+  const outcomes = useDatabaseQuery({
+    queryKey: ['visitOutcomes', visit.id],
+    tables: ['reinspection_results'],
+    query: async (connection) => {
+      const results = await getVisitResults(connection, visit.id, null);
+      return new Map(results.map((result) => [result.findingId, result.outcome]));
+    },
+    enabled: isReinspection,
+  }).data;
+  return ({ id, visitId }) => (isReinspection && visitId === visit.id ? 'new' : outcomes?.get(id));
 }
 
 export function useWalkPage(findingId: string): UseQueryResult<WalkPage | null> {

@@ -4,8 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
 import { getFindingTitle, type FindingSummary } from '../../domain/findingSummary';
 import type { ListItem } from '../../domain/records';
+import { OUTCOME_LABELS, type VisitOutcome } from '../../domain/reinspection';
 import { useDueState } from '../../hooks/useDueState';
 import { DueBadge } from '../followUp/DueBadge';
+import { OutcomeBadge } from '../reinspection/OutcomeBadge';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
@@ -19,6 +21,8 @@ interface FindingCardProps {
   listItems: readonly ListItem[];
   /** For a list that spans several visits. */
   showsVisitName?: boolean;
+  /** For the list of a re-inspection. */
+  outcome?: VisitOutcome | undefined;
   /** Undefined while no selection is active. */
   isSelected?: boolean | undefined;
   onPress: (findingId: string) => void;
@@ -30,6 +34,7 @@ export const FindingCard = memo(function FindingCard({
   finding,
   listItems,
   showsVisitName = false,
+  outcome,
   isSelected,
   onPress,
   onToggle,
@@ -42,6 +47,7 @@ export const FindingCard = memo(function FindingCard({
   const toggleFinding = onToggle && ((): void => onToggle(finding.id));
   const labelParts = [
     `#${finding.sequenceNumber} ${getFindingTitle(finding)}`,
+    outcome && OUTCOME_LABELS[outcome],
     isCritical && 'Critical',
     status?.name,
     owner?.name,
@@ -68,6 +74,7 @@ export const FindingCard = memo(function FindingCard({
           </AppText>
         )}
         <View style={styles.badges}>
+          {outcome && <OutcomeBadge outcome={outcome} />}
           {isCritical && <Badge label="Critical" tone="critical" />}
           <StatusBadge status={status} />
           {dueState && <DueBadge dueState={dueState} />}

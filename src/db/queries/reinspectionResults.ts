@@ -13,6 +13,7 @@ export interface WalkItem {
   resultId: string;
   findingId: string;
   areaId: string | null;
+  statusId: string | null;
   outcome: ReinspectionOutcome;
 }
 
@@ -100,6 +101,7 @@ export function getWalkItems(connection: Connection, visitId: string): Promise<W
       resultId: reinspectionResults.id,
       findingId: findings.id,
       areaId: findings.areaId,
+      statusId: findings.statusId,
       outcome: reinspectionResults.outcome,
     })
     .from(reinspectionResults)

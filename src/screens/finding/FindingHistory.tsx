@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { OutcomeBadge } from '../../components/reinspection/OutcomeBadge';
-import { ResultPhotos } from '../../components/reinspection/ResultPhotos';
+import { PhotoLinks } from '../../components/reinspection/PhotoLinks';
 import { AppText } from '../../components/ui/AppText';
 import { Badge } from '../../components/ui/Badge';
 import { Card } from '../../components/ui/Card';
@@ -35,7 +35,10 @@ export function FindingHistory({ finding, visit, photos }: FindingDetail): React
             isLast={index === entries.length - 1}
           >
             {entry.note !== null && <AppText>{entry.note}</AppText>}
-            <ResultPhotos resultId={entry.id} photos={photos} />
+            <PhotoLinks
+              noun="re-inspection photo"
+              photos={photos.filter((photo) => photo.reinspectionResultId === entry.id)}
+            />
           </HistoryStep>
         ))}
       </Card>

@@ -31,15 +31,6 @@ export function OutcomeFooter({ item, nextResultId, onShowResult }: OutcomeFoote
     onSuccess: (_, { resultId }) => onShowResult(resultId),
   });
   const recording = useServiceMutation(recordOutcome, {
-    onSuccess: (_, { resultId, outcome }) => {
-      haptics.playFeedback('success');
-      showToast({
-        message: `Marked ${OUTCOME_LABELS[outcome].toLowerCase()}`,
-        tone: outcome === 'fixed' ? 'success' : 'info',
-        action: { label: 'Undo', onPress: () => undoing.mutate({ resultId, outcome: 'pending' }) },
-      });
-      onShowResult(nextResultId);
-    },
     handleError: (error) => {
       const isStatusRequired = hasErrorCode(error, 'doneStatusRequired');
       setIsAskingForStatus(isStatusRequired);
@@ -47,9 +38,20 @@ export function OutcomeFooter({ item, nextResultId, onShowResult }: OutcomeFoote
     },
   });
 
-  function answer(change: Omit<OutcomeChange, 'resultId'>): void {
+  function submitAnswer(answer: Omit<OutcomeChange, 'resultId'>): void {
+    const { resultId, outcome, statusId } = item;
+    const undoChange: OutcomeChange = { resultId, outcome, doneStatusId: statusId };
+    function onSuccess(): void {
+      haptics.playFeedback('success');
+      showToast({
+        message: `Marked ${OUTCOME_LABELS[answer.outcome].toLowerCase()}`,
+        tone: answer.outcome === 'fixed' ? 'success' : 'info',
+        action: { label: 'Undo', onPress: () => undoing.mutate(undoChange) },
+      });
+      onShowResult(nextResultId);
+    }
     setIsAskingForStatus(false);
-    recording.mutate({ resultId: item.resultId, ...change });
+    recording.mutate({ resultId, ...answer }, { onSuccess });
   }
 
   const disabled = isPageTurning || recording.isPending;
@@ -75,13 +77,18 @@ export function OutcomeFooter({ item, nextResultId, onShowResult }: OutcomeFoote
           icon={X}
           variant="secondary"
           disabled={disabled}
-          onPress={() => answer({ outcome: 'notFixed' })}
+          onPress={() => submitAnswer({ outcome: 'notFixed' })}
         />
       </ButtonRow>
-      <Button label="Fixed" icon={Check} disabled={disabled} onPress={() => answer({ outcome: 'fixed' })} />
+      <Button
+        label="Fixed"
+        icon={Check}
+        disabled={disabled}
+        onPress={() => submitAnswer({ outcome: 'fixed' })}
+      />
       {isAskingForStatus && (
         <DoneStatusSheet
-          onSelect={(doneStatusId) => answer({ outcome: 'fixed', doneStatusId })}
+          onSelect={(doneStatusId) => submitAnswer({ outcome: 'fixed', doneStatusId })}
           onClose={() => setIsAskingForStatus(false)}
         />
       )}

@@ -1,9 +1,10 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { OutcomeSummary } from '../../components/reinspection/OutcomeSummary';
-import { Button } from '../../components/ui/Button';
+import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { SlidingPage } from '../../components/ui/SlidingPage';
@@ -26,7 +27,7 @@ export function ReinspectionWalk({ visitId, items }: ReinspectionWalkProps): Rea
   const counts = useOutcomeCounts(visitId).data;
   const firstPendingItem = items.find(isPending);
   // An ID and not an index, because editing a finding's area moves it in `items`. Undefined is the end page.
-  const [resultId, setResultId] = useState(firstPendingItem?.resultId);
+  const [resultId, setResultId] = useState((firstPendingItem ?? items[0])?.resultId);
   const index = items.findIndex((item) => item.resultId === resultId);
   const item = items[index];
   const previousItem = items[(item ? index : items.length) - 1];
@@ -45,14 +46,22 @@ export function ReinspectionWalk({ visitId, items }: ReinspectionWalkProps): Rea
         {counts && <OutcomeSummary counts={counts} />}
         <View style={styles.position}>
           <AreaChip items={items} currentItem={item} onShowResult={setResultId} />
-          {previousItem && (
-            <Button
+          <View style={styles.arrows}>
+            <IconButton
               label="Previous"
               icon={ChevronLeft}
-              variant="ghost"
-              onPress={() => setResultId(previousItem.resultId)}
+              isDirectional
+              disabled={previousItem === undefined}
+              onPress={() => setResultId(previousItem?.resultId)}
             />
-          )}
+            <IconButton
+              label="Next"
+              icon={ChevronRight}
+              isDirectional
+              disabled={item === undefined}
+              onPress={() => setResultId(items[index + 1]?.resultId)}
+            />
+          </View>
         </View>
       </View>
       <SlidingPage key={item?.resultId}>
@@ -72,4 +81,5 @@ export function ReinspectionWalk({ visitId, items }: ReinspectionWalkProps): Rea
 const styles = StyleSheet.create({
   progress: { gap: spacing.xs, paddingHorizontal: spacing.md },
   position: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
+  arrows: { flexDirection: 'row' },
 });

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { FindingPageCard } from '../../components/findings/FindingPageCard';
 import { OutcomeBadge } from '../../components/reinspection/OutcomeBadge';
-import { ResultPhotos } from '../../components/reinspection/ResultPhotos';
+import { PhotoLinks } from '../../components/reinspection/PhotoLinks';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { QueryBoundary } from '../../components/ui/QueryBoundary';
@@ -33,26 +33,36 @@ function LoadedPage({ item, page }: { item: WalkItem; page: WalkPage }): ReactEl
   const { formatShortDate } = useDateFormat();
   const storedNote = page.history.find(({ id }) => id === resultId)?.note ?? '';
   const note = useAutosavedText(storedNote, (context, text) => editResultNote(context, resultId, text));
-  const lastCheck = page.history.findLast(({ id, outcome }) => id !== resultId && outcome !== 'pending');
+  const lastCheck = page.history.findLast(
+    (entry) => entry.id !== resultId && (entry.outcome !== 'pending' || entry.note !== null),
+  );
+  const resultPhotos = page.photos.filter((photo) => photo.reinspectionResultId === resultId);
+  const [firstPhoto = null, ...otherEarlierPhotos] = page.photos.filter(
+    (photo) => photo.reinspectionResultId !== resultId,
+  );
 
   return (
     <ScrollBody>
-      <FindingPageCard finding={page.finding} badges={<OutcomeBadge outcome={item.outcome} />}>
+      <FindingPageCard
+        finding={{ ...page.finding, firstPhoto }}
+        badges={<OutcomeBadge outcome={item.outcome} />}
+      >
         {lastCheck && (
           <AppText variant="caption" color="textSecondary" numberOfLines={3}>
             {`${OUTCOME_LABELS[lastCheck.outcome]} on ${formatShortDate(lastCheck.visitStartedAt)}`}
             {lastCheck.note !== null && `: ${lastCheck.note}`}
           </AppText>
         )}
+        <PhotoLinks noun="other earlier photo" photos={otherEarlierPhotos} />
       </FindingPageCard>
-      <ResultPhotos resultId={resultId} photos={page.photos}>
+      <PhotoLinks noun="re-inspection photo" photos={resultPhotos}>
         <Button
           label="Add today’s photo"
           icon={Camera}
           variant="ghost"
           onPress={() => navigation.navigate('AddPhoto', { findingId, reinspectionResultId: resultId })}
         />
-      </ResultPhotos>
+      </PhotoLinks>
       <TextField
         label="Today’s note"
         isLabelHidden

@@ -14,6 +14,7 @@ import type { FindingSelection } from '../../hooks/useFindingSelection';
 import { useListItems } from '../../hooks/useListItems';
 import { useOpenFinding } from '../../hooks/useOpenFinding';
 import { usePageLimit } from '../../hooks/usePageLimit';
+import { useVisitOutcomes } from '../../hooks/useReinspection';
 import { useVisitFindings, type VisitWithCounts } from '../../hooks/useVisits';
 import { AreaHeading } from './AreaHeading';
 import { ReinspectionPanel } from './ReinspectionPanel';
@@ -37,6 +38,7 @@ export function VisitFindingList({
   const query = useVisitFindings(filter, limit);
   const listItems = useListItems();
   const openFinding = useOpenFinding();
+  const getOutcome = useVisitOutcomes(visit);
   const { findings = [], areaCounts = [] } = query.data ?? {};
 
   const header = (
@@ -102,6 +104,7 @@ export function VisitFindingList({
           <FindingCard
             finding={item}
             listItems={listItems}
+            outcome={getOutcome(item)}
             isSelected={selection.getIsSelected(item.id)}
             onPress={openFinding}
             onToggle={selection.toggleFinding}

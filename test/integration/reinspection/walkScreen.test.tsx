@@ -8,16 +8,16 @@ import { createTestContext } from '../../support/createTestContext';
 import { readRecord } from '../../support/readRecord';
 import { navigateTo, renderApp } from '../../support/renderApp';
 
-async function openWalk({ doneStatusNames = ['Signed off'] } = {}) {
+async function openWalk({ doneStatusNames = ['Signed off'], photoCount = 0 } = {}) {
   const context = await createTestContext();
   for (const name of doneStatusNames) await createListItem(context, 'status', { name, isDone: true });
-  const leak = await captureFinding(context, { text: 'Leak' });
+  const leak = await captureFinding(context, { text: 'Leak', photos: photoCount });
   await captureFinding(context, { text: 'Crack' });
   const visit = await startReinspection(context, leak.visitId);
   await renderApp({ context });
   navigateTo('Reinspection', { visitId: visit.id });
   await screen.findByText('#1 Leak');
-  return { context, leak };
+  return { context, leak, visit };
 }
 
 async function pressButton(name) {
@@ -42,6 +42,61 @@ test('Undo returns to the finding and takes its done status away', async () => {
 
   await screen.findByText('#1 Leak');
   expect((await readRecord(context, 'finding', leak.id)).statusId).toBeNull();
+});
+
+test('Undo of a changed answer puts back the earlier answer', async () => {
+  await openWalk();
+  await pressButton('Not fixed');
+  await screen.findByText('#2 Crack');
+  await pressButton('Previous');
+  await screen.findByText('Clear answer');
+  await pressButton('Fixed');
+  await screen.findByText('1 fixed · 0 not fixed');
+  await screen.findByText('Marked fixed');
+
+  await pressButton('Undo');
+
+  expect(await screen.findByText('0 fixed · 1 not fixed')).toBeOnTheScreen();
+});
+
+test('Next leaves an answered finding without answering again', async () => {
+  await openWalk();
+  await pressButton('Fixed');
+  await screen.findByText('#2 Crack');
+  await pressButton('Previous');
+  await screen.findByText('#1 Leak');
+
+  await pressButton('Next');
+
+  expect(await screen.findByText('#2 Crack')).toBeOnTheScreen();
+});
+
+test('the card shows every earlier photo', async () => {
+  await openWalk({ photoCount: 3 });
+
+  expect(screen.getAllByRole('button', { name: /^Open .*photo/ })).toHaveLength(3);
+});
+
+test('today’s photo is not shown as the earlier one', async () => {
+  await openWalk();
+  await pressButton('Add today’s photo');
+  await pressButton('Take photo');
+
+  await screen.findByRole('button', { name: 'Open re-inspection photo 1' });
+
+  expect(screen.queryByRole('button', { name: 'Open photo' })).toBeNull();
+});
+
+test('Visit Detail gives the outcome of each carried finding, and marks a new one', async () => {
+  const { context, visit } = await openWalk();
+  await pressButton('Not fixed');
+  await screen.findByText('#2 Crack');
+  await captureFinding(context, { text: 'Chip' });
+
+  navigateTo('VisitDetail', { visitId: visit.id });
+
+  for (const name of ['#1 Leak, Not fixed', '#2 Crack, Not checked', '#3 Chip, New'])
+    expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
 });
 
 test('skipped findings are offered again at the end', async () => {

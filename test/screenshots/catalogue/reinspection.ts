@@ -18,8 +18,26 @@ async function answerCard(page, label, checkedCount) {
     .waitFor();
 }
 
+/** Finding #7 of the demo has two photos, one with markup. */
+async function walkToMarkedPhoto(page) {
+  await startWalk(page, 'plot-14');
+  const heading = page.getByRole('heading', { name: /^#\d/ });
+  while (!(await heading.innerText()).startsWith('#7 ')) await pressButton(page, 'Skip');
+}
+
 export const SCREENSHOTS: ScreenshotEntry[] = [
-  { name: 'walk', scenario: 'demo', isMainScreen: true, runSteps: (page) => startWalk(page) },
+  { name: 'walk', scenario: 'demo', isMainScreen: true, runSteps: walkToMarkedPhoto },
+  {
+    name: 'walk-after-photo',
+    scenario: 'demo',
+    async runSteps(page) {
+      await walkToMarkedPhoto(page);
+      await pressButton(page, 'Add today’s photo');
+      await pressButton(page, 'Take photo');
+      await page.getByRole('button', { name: 'Open re-inspection photo 1' }).waitFor();
+      await page.getByLabel('Today’s note').fill('Trap replaced and tested.');
+    },
+  },
   { name: 'walk-long-text', scenario: 'long-text', runSteps: (page) => startWalk(page, 'long') },
   {
     name: 'walk-answered',

@@ -8,25 +8,24 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { Thumbnail } from '../findings/Thumbnail';
 import { AppPressable } from '../ui/AppPressable';
 
-interface ResultPhotosProps {
-  resultId: string;
-  /** All of the finding's photos; those of other results are left out. */
+interface PhotoLinksProps {
   photos: readonly FindingPhoto[];
+  /** Names each link for a screen reader: "Open <noun> 1". */
+  noun: string;
   /** Shown after the photos. */
   children?: ReactNode;
 }
 
-/** A result's photos. Each opens the viewer, where it can be marked up or removed. */
-export function ResultPhotos({ resultId, photos, children }: ResultPhotosProps): ReactElement | null {
+/** A row of thumbnails. Each opens the viewer, where the photo can be marked up or removed. */
+export function PhotoLinks({ photos, noun, children }: PhotoLinksProps): ReactElement | null {
   const navigation = useAppNavigation();
-  const resultPhotos = photos.filter((photo) => photo.reinspectionResultId === resultId);
-  if (resultPhotos.length === 0 && children === undefined) return null;
+  if (photos.length === 0 && children === undefined) return null;
   return (
     <View style={styles.photos}>
-      {resultPhotos.map((photo, index) => (
+      {photos.map((photo, index) => (
         <AppPressable
           key={photo.id}
-          label={`Open re-inspection photo ${index + 1}`}
+          label={`Open ${noun} ${index + 1}`}
           onPress={() =>
             navigation.navigate('PhotoViewer', { findingId: photo.findingId, photoId: photo.id })
           }
