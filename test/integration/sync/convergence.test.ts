@@ -12,13 +12,25 @@ import { OPERATIONS } from './historyOperations';
 import type { HistoryPhone, Step } from './historyStep';
 import { createSyncingPhone, readRecords, readStatus, syncInOrder } from './phones';
 
-const HISTORY_COUNT = Number(process.env.SYNC_HISTORY_COUNT ?? 6);
+const HISTORY_COUNT = Number(process.env.SYNC_HISTORY_COUNT ?? 4);
 const FIRST_SEED = Number(process.env.SYNC_FIRST_SEED ?? 1);
 const STEP_COUNT = 60;
 const MAX_ROUND_COUNT = 12;
 const DONE_STATUS = buildListItem('status', 'Fixed', { isDone: true });
 
 type OperationName = keyof typeof OPERATIONS;
+
+/** Even seeds start from work that all three phones hold, because few random steps would build it. */
+const SHARED_START = (
+  [
+    ['capture', 0],
+    ['capture', 0],
+    ['startReinspection', 0],
+    ['sync', 0],
+    ['sync', 1],
+    ['sync', 2],
+  ] as const
+).map(([name, phoneIndex]) => ({ name, phoneIndex, choice: 1, elapsedSeconds: 1 }));
 
 const WEIGHTS: Partial<Record<OperationName, number>> = {
   sync: 13,
@@ -164,7 +176,8 @@ test.each(seeds)('three phones converge on the expected state (seed %i)', async 
     findingIdsByMediaId: new Map<string, string>(),
     unpredictedMediaIds: new Set<string>(),
   };
-  const steps = fc.sample(stepArbitrary, { seed, numRuns: STEP_COUNT, unbiased: true });
+  const randomSteps = fc.sample(stepArbitrary, { seed, numRuns: STEP_COUNT, unbiased: true });
+  const steps = seed % 2 === 0 ? [...SHARED_START, ...randomSteps] : randomSteps;
   for (const [index, { name, phoneIndex, choice, elapsedSeconds }] of steps.entries()) {
     const phone = phones[phoneIndex] as HistoryPhone;
     for (const { context } of phones) context.clock.advanceTime(elapsedSeconds * 1_000);

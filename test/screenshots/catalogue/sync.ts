@@ -54,6 +54,11 @@ export const SCREENSHOTS: ScreenshotEntry[] = [
   { name: 'storage-full', scenario: 'demo-pro', runSteps: (page) => turnOnWith(page, 'full', /is full$/) },
   { name: 'signed-out', scenario: 'demo-pro', runSteps: (page) => turnOnWith(page, 'signedOut', /^Sign in/) },
   { name: 'notices', scenario: 'sync-notices', runSteps: (page) => openSyncScreen(page, 'Up to date') },
+  {
+    name: 'waiting-for-device',
+    scenario: 'sync-incoming',
+    runSteps: (page) => openSyncScreen(page, 'Waiting for another device'),
+  },
   { name: 'account-changed', scenario: 'synced', runSteps: changeAccount },
   {
     name: 'account-confirmation',
