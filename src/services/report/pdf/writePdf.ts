@@ -38,6 +38,7 @@ async function readDataUri({ fileStore }: ServiceContext, { filePath }: ReportIm
 
 async function renderPart(
   context: ServiceContext,
+  head: string,
   blocks: readonly HtmlBlock[],
   task: ReportTask,
 ): Promise<string> {
@@ -51,7 +52,7 @@ async function renderPart(
     // A part starts a page already, and WebKit would add a blank one.
     fragments.push(block.pageBreak === 'before' && index > 0 ? `<div class="new-page">${html}</div>` : html);
   }
-  return fragments.join('');
+  return `<!DOCTYPE html><html><head>${head}</head><body>${fragments.join('')}</body></html>`;
 }
 
 async function printPart(context: ServiceContext, report: Report, html: string): Promise<string> {
@@ -82,17 +83,27 @@ export async function writePdf(
   const joiner = createPdfJoiner(createBufferedFile(fileStore, outputPath));
   const partPath = `${outputPath}.part`;
 
-  for (const [index, part] of parts.entries()) {
-    const partTask = task.createSubtask(index / parts.length, (index + 1) / parts.length);
-    const body = await renderPart(context, part, partTask.createSubtask(0, 0.3));
-    const uri = await printPart(
-      context,
-      report,
-      `<!DOCTYPE html><html><head>${head}</head><body>${body}</body></html>`,
-    );
-    await fileStore.moveFromUri(uri, partPath);
-    await partTask.checkpoint(0.9);
+  function renderDocument(index: number): Promise<string> {
+    const partTask = task.createSubtask(index / (parts.length + 1), (index + 1) / (parts.length + 1));
+    return renderPart(context, head, parts[index] ?? [], partTask);
+  }
+
+  async function joinPrintedPart(): Promise<void> {
     await joiner.appendPart(await fileStore.readBytes(partPath));
   }
+
+  // The web view prints in another process, so the previous part is joined and the next one read meanwhile.
+  let html = await renderDocument(0);
+  for (const index of parts.keys()) {
+    const printing = printPart(context, report, html);
+    const rendering = (index > 0 ? joinPrintedPart() : Promise.resolve()).then(() =>
+      renderDocument(index + 1),
+    );
+    // When one fails, the other must end before the work directory is deleted.
+    await Promise.allSettled([printing, rendering]);
+    await fileStore.moveFromUri(await printing, partPath);
+    html = await rendering;
+  }
+  await joinPrintedPart();
   await joiner.finish({ title: report.title, author: report.author, createdAt: context.clock.getTime() });
 }
