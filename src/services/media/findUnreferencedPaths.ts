@@ -2,7 +2,7 @@ import { getReferencedPaths } from '../../db/queries/mediaPaths';
 import type { ServiceContext } from '../ServiceContext';
 
 /** Small enough that a Save never waits long for the database. */
-const BATCH_SIZE = 200;
+const BATCH_SIZE = 100;
 
 /** Returns those of `paths` that no record or draft names. */
 export async function findUnreferencedPaths(
