@@ -69,7 +69,7 @@ export function getSiblingResults(connection: Connection, visitId: string): Prom
   });
 }
 
-/** Returns the IDs of these results' photos that have this `deletedAt`: null for the live ones. */
+/** Returns the IDs of these results' unpurged photos that have this `deletedAt`: null for the live ones. */
 export async function getResultPhotoIds(
   connection: Connection,
   results: readonly ReinspectionResult[],
@@ -89,6 +89,7 @@ export async function getResultPhotoIds(
           results.map((result) => result.id),
         ),
         deletedAt === null ? isNull(photos.deletedAt) : eq(photos.deletedAt, deletedAt),
+        ne(photos.filePath, ''),
       ),
     );
   return rows.map((row) => row.id);

@@ -87,6 +87,22 @@ export async function deleteVisitResults(
   await setDeletedAt(connection, results, { from: null, to: deletedAt }, origin);
 }
 
+/** A result is purged with its finding, and then looks like any deleted result that was pending. */
+async function omitPurgedResults(
+  connection: Connection,
+  results: readonly ReinspectionResult[],
+): Promise<ReinspectionResult[]> {
+  const findings = await getRecords(
+    connection,
+    'finding',
+    results.map((result) => result.findingId),
+  );
+  const purgedIds = new Set(
+    findings.filter((finding) => isBareTombstone('finding', finding)).map(({ id }) => id),
+  );
+  return results.filter((result) => !purgedIds.has(result.findingId));
+}
+
 /**
  * Restores the results and photos that were deleted with a visit at `deletedAt`. The statuses stay as they are
  * when a later visit follows it, because that visit's results are newer.
@@ -97,7 +113,10 @@ export async function restoreVisitResults(
   deletedAt: number,
   origin: WriteOrigin,
 ): Promise<void> {
-  const deletedResults = await getVisitResults(connection, visitId, deletedAt);
+  const deletedResults = await omitPurgedResults(
+    connection,
+    await getVisitResults(connection, visitId, deletedAt),
+  );
   const listItems = await getListItems(connection);
   const getStatusId: StatusRule = ({ outcome, previousStatusId }, { statusId }) => {
     if (outcome === 'notFixed') return statusId === previousStatusId ? null : statusId;

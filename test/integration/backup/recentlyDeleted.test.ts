@@ -1,17 +1,20 @@
 import { getLiveRecord } from '../../../src/db/queries/records';
 import { ENTITIES, type Finding } from '../../../src/domain/records';
 import { isBareTombstone } from '../../../src/domain/tombstones';
+import { exportBackup } from '../../../src/services/backup/exportBackup';
 import { deleteFinding } from '../../../src/services/findings/deleteFinding';
 import { deleteListItem } from '../../../src/services/lists/deleteListItem';
 import { createListItem } from '../../../src/services/lists/editListItems';
 import { listMediaFiles } from '../../../src/services/media/listMediaFiles';
+import { startReinspection } from '../../../src/services/reinspection/startReinspection';
 import { deletePermanently, emptyTrash } from '../../../src/services/trash/purgeTrash';
 import { restoreFromTrash } from '../../../src/services/trash/restoreFromTrash';
 import { deleteVisit } from '../../../src/services/visits/deleteVisit';
+import { SILENT_TASK } from '../../support/backupFiles';
 import { captureFinding } from '../../support/captureFinding';
 import { createTestContext, type TestContext } from '../../support/createTestContext';
 import { readState } from './support/readState';
-import { captureFindingWithMedia, readTrashItems } from './support/trash';
+import { addResultPhoto, captureFindingWithMedia, readTrashItems } from './support/trash';
 
 let context: TestContext;
 let finding: Finding;
@@ -132,4 +135,19 @@ describe('deleting permanently', () => {
       code: 'notInTrash',
     });
   });
+});
+
+test('restoring a re-inspection leaves the result and photo of a purged finding purged', async () => {
+  const { id: visitId } = await startReinspection(context, finding.visitId);
+  const [result] = (await readState(context)).records.reinspectionResult;
+  await addResultPhoto(context, finding.id, result?.id);
+  await deleteVisit(context, visitId);
+  await deleteFinding(context, finding.id);
+  await deletePermanently(context, { entity: 'finding', id: finding.id });
+  const { photo, reinspectionResult } = (await readState(context)).records;
+
+  await restoreFromTrash(context, { entity: 'visit', id: visitId });
+
+  expect((await exportBackup(context, SILENT_TASK)).isRestorable).toBe(true);
+  expect((await readState(context)).records).toMatchObject({ photo, reinspectionResult });
 });

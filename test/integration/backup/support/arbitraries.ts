@@ -1,17 +1,23 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import fc from 'fast-check';
 
 import { getFindingPhotos } from '../../../../src/db/queries/photos';
+import { selectRecords } from '../../../../src/db/queries/records';
+import { getFindingResults } from '../../../../src/db/queries/reinspectionResults';
 import { SHAPE_TYPES, type Finding } from '../../../../src/domain/records';
 import { deleteFinding } from '../../../../src/services/findings/deleteFinding';
 import { editFindings } from '../../../../src/services/findings/editFindings';
 import { removePhoto } from '../../../../src/services/findings/removePhoto';
 import { createListItem } from '../../../../src/services/lists/editListItems';
-import { emptyTrash } from '../../../../src/services/trash/purgeTrash';
+import { recordOutcome } from '../../../../src/services/reinspection/editResult';
+import { startReinspection } from '../../../../src/services/reinspection/startReinspection';
+import { deletePermanently, emptyTrash } from '../../../../src/services/trash/purgeTrash';
 import { restoreFromTrash } from '../../../../src/services/trash/restoreFromTrash';
 import { createVisit } from '../../../../src/services/visits/createVisit';
 import { deleteVisit } from '../../../../src/services/visits/deleteVisit';
 import { captureFinding } from '../../../support/captureFinding';
 import type { TestContext } from '../../../support/createTestContext';
+import { addResultPhoto } from './trash';
 
 /** A user's action. It may be refused, as editing a deleted finding is. */
 export type Operation = (context: TestContext, findings: Finding[]) => Promise<unknown>;
@@ -41,6 +47,27 @@ function createFindingOperation(
   });
 }
 
+/** Selects any visit, deleted or not, in order of creation. */
+function createVisitOperation(
+  action: (context: TestContext, visitId: string) => Promise<unknown>,
+): fc.Arbitrary<Operation> {
+  return fc.nat().map((index) => async (context) => {
+    const storedVisits = await context.database.read((connection) => selectRecords(connection, 'visit'));
+    const visit = storedVisits.sort((first, second) => first.createdAt - second.createdAt)[
+      index % storedVisits.length
+    ];
+    if (visit) await action(context, visit.id);
+  });
+}
+
+async function reinspectFinding(context: TestContext, { id, visitId }: Finding): Promise<void> {
+  await startReinspection(context, visitId);
+  for (const result of await context.database.read((connection) => getFindingResults(connection, [id]))) {
+    await recordOutcome(context, { resultId: result.id, outcome: 'notFixed' });
+    await addResultPhoto(context, id, result.id);
+  }
+}
+
 const capture = fc
   .record({
     text,
@@ -66,14 +93,17 @@ export const operationArbitrary: fc.Arbitrary<Operation> = fc.oneof(
         createListItem(context, 'area', { name, keywords: [keyword] }),
   ),
   createFindingOperation((context, { id }) =>
-    editFindings(context, [id], { priority: 'critical', dueAt: context.clock.getTime() }),
+    editFindings(context, [id], { priority: 'critical', dueAt: context.clock.getTime() + millisecondsInDay }),
   ),
   createFindingOperation(async (context, { id }) => {
     const [firstPhoto] = await context.database.read((connection) => getFindingPhotos(connection, [id]));
     if (firstPhoto) await removePhoto(context, firstPhoto.id);
   }),
   createFindingOperation((context, { id }) => deleteFinding(context, id)),
-  createFindingOperation((context, { visitId }) => deleteVisit(context, visitId)),
+  createFindingOperation(reinspectFinding),
+  createFindingOperation((context, { id }) => deletePermanently(context, { entity: 'finding', id })),
+  createVisitOperation(deleteVisit),
+  createVisitOperation((context, id) => restoreFromTrash(context, { entity: 'visit', id })),
   createFindingOperation((context, { id }) => restoreFromTrash(context, { entity: 'finding', id })),
   fc.constant<Operation>(emptyTrash),
 );
