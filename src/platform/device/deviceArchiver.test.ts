@@ -1,4 +1,4 @@
-import { listContents, subscribe, unzip, zip } from 'react-native-zip-archive';
+import { cancel, listContents, subscribe, unzip, zip } from 'react-native-zip-archive';
 
 import { deviceArchiver } from './deviceArchiver';
 import { deviceFileStore } from './deviceFileStore';
@@ -8,6 +8,7 @@ const { signal } = new AbortController();
 
 jest.mock('react-native-zip-archive', () => ({
   NO_COMPRESSION: 0,
+  cancel: jest.fn(),
   listContents: jest.fn(),
   subscribe: jest.fn(() => ({ remove: mockRemoveSubscription })),
   unzip: jest.fn(),
@@ -28,10 +29,7 @@ test('zips an array of decoded paths without compression', async () => {
   expect(zip).toHaveBeenCalledWith(
     ['file:///documents/data', 'file:///documents/media'],
     'file:///documents/a 50%.zip',
-    {
-      compressionLevel: 0,
-      signal,
-    },
+    0,
   );
 });
 
@@ -62,7 +60,7 @@ test('extracts with progress', async () => {
   await deviceArchiver.extractArchive('a b.zip', 'output', { onProgress, signal });
   jest.mocked(subscribe).mock.calls[0]?.[0]({ progress: 0.4, filePath: '' });
 
-  expect(unzip).toHaveBeenCalledWith('file:///documents/a b.zip', 'file:///documents/output', { signal });
+  expect(unzip).toHaveBeenCalledWith('file:///documents/a b.zip', 'file:///documents/output');
   expect(onProgress).toHaveBeenCalledWith(0.4);
 });
 
@@ -73,4 +71,36 @@ test('removes its progress subscription when extraction fails', async () => {
     deviceArchiver.extractArchive('a.zip', 'output', { onProgress: jest.fn(), signal }),
   ).rejects.toThrow('corrupt');
   expect(mockRemoveSubscription).toHaveBeenCalledTimes(1);
+});
+
+test('a cancelled zip blocks its caller and later calls until the native work stops', async () => {
+  const controller = new AbortController();
+  const onRejection = jest.fn();
+  const flushPromises = (): Promise<void> => new Promise((resolve) => setTimeout(resolve, 0));
+  let rejectZip: (error: Error) => void = () => undefined;
+  jest.mocked(zip).mockReturnValueOnce(new Promise((_, reject) => (rejectZip = reject)));
+  jest.mocked(listContents).mockResolvedValueOnce([]);
+  const creation = deviceArchiver.createArchive(['media'], 'a.zip', controller.signal).catch(onRejection);
+  await flushPromises();
+
+  controller.abort();
+  const listing = deviceArchiver.listEntries('b.zip');
+  await flushPromises();
+
+  expect(cancel).toHaveBeenCalledTimes(1);
+  expect(onRejection).not.toHaveBeenCalled();
+  expect(listContents).not.toHaveBeenCalled();
+  rejectZip(new Error('Operation cancelled'));
+  await Promise.all([creation, listing]);
+  expect(onRejection).toHaveBeenCalledTimes(1);
+});
+
+test('an aborted signal starts no native work', async () => {
+  const controller = new AbortController();
+  controller.abort();
+
+  await expect(deviceArchiver.createArchive(['media'], 'a.zip', controller.signal)).rejects.toThrow(
+    'aborted',
+  );
+  expect(zip).not.toHaveBeenCalled();
 });
