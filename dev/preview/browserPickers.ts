@@ -10,7 +10,7 @@ export const browserDocumentPicker: DocumentPicker = {
       input.type = 'file';
       input.oninput = input.oncancel = () => {
         const file = input.files?.[0];
-        resolve(file ? { uri: URL.createObjectURL(file), size: file.size } : null);
+        resolve(file ? { uri: URL.createObjectURL(file), isTemporaryCopy: false, size: file.size } : null);
       };
       input.click();
     }),

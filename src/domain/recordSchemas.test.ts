@@ -38,21 +38,26 @@ test.each([
   { width: 1.5 },
   { updatedAt: 9e15 },
   { order: NaN },
+  { order: 2 ** 53 },
+  { height: Infinity },
   { deletedAt: undefined },
 ])('a photo with %p is refused', (changes) => {
   expect(validateRecord('photo', { ...PHOTO, ...changes }).isValid).toBe(false);
 });
 
-test.each([{ color: 'red' }, { points: [0.5] }, { points: [0, Infinity] }, { type: 'star' }])(
-  'a shape with %p is refused',
-  (changes) => {
-    const shape = { type: 'arrow', points: [0, 0, 1, 1], color: '#F02B2B', strokeWidth: 0.01 };
-    const validateShape = (value: object): boolean =>
-      validateRecord('annotation', { ...SYNCED, photoId: 'a1', shapes: [value] }).isValid;
+test.each([
+  { color: 'red' },
+  { points: [0.5] },
+  { points: [0, Infinity] },
+  { strokeWidth: Infinity },
+  { type: 'star' },
+])('a shape with %p is refused', (changes) => {
+  const shape = { type: 'arrow', points: [0, 0, 1, 1], color: '#F02B2B', strokeWidth: 0.01 };
+  const validateShape = (value: object): boolean =>
+    validateRecord('annotation', { ...SYNCED, photoId: 'a1', shapes: [value] }).isValid;
 
-    expect([validateShape(shape), validateShape({ ...shape, ...changes })]).toEqual([true, false]);
-  },
-);
+  expect([validateShape(shape), validateShape({ ...shape, ...changes })]).toEqual([true, false]);
+});
 
 test('a bare tombstone is valid and recognised', () => {
   const tombstone = createBareTombstone('photo', PHOTO, 7);

@@ -8,8 +8,10 @@ export interface ServiceContext extends Dependencies {
   database: Database;
 }
 
-/** Opens and migrates the database, and discards the unfinished files of the previous process. */
+/** Discards the unfinished files of the previous process, then opens and migrates the database. */
 export async function createServiceContext(dependencies: Dependencies): Promise<ServiceContext> {
+  // First, because an interrupted export or restore may hold the space that the database needs.
+  await dependencies.fileStore.deletePath(DIRECTORIES.temporary).catch(dependencies.logError);
   const database = await openDatabase(await dependencies.openSqlExecutor());
   try {
     await database.write((connection) => initializeSettings(connection, dependencies.createId()));
@@ -17,6 +19,5 @@ export async function createServiceContext(dependencies: Dependencies): Promise<
     await database.close();
     throw error;
   }
-  await dependencies.fileStore.deletePath(DIRECTORIES.temporary).catch(dependencies.logError);
   return { ...dependencies, database };
 }

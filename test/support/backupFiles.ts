@@ -24,7 +24,7 @@ export function stageBackupFile(
 ): Promise<StagedBackup> {
   return stageBackup(
     context,
-    { uri: pathToFileURL(archivePath).href, size: statSync(archivePath).size },
+    { uri: pathToFileURL(archivePath).href, isTemporaryCopy: false, size: statSync(archivePath).size },
     options,
   );
 }

@@ -17,7 +17,9 @@ export function createNodeDocumentPicker(): DocumentPicker & Selection {
       selection = path;
     },
     pickDocument: async () =>
-      selection === null ? null : { uri: pathToFileURL(selection).href, size: statSync(selection).size },
+      selection === null
+        ? null
+        : { uri: pathToFileURL(selection).href, isTemporaryCopy: false, size: statSync(selection).size },
   };
 }
 

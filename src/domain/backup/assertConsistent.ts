@@ -34,17 +34,19 @@ function assertParentsExist(records: RecordSet): void {
   }
 }
 
-function assertNoVisitCycle(visits: readonly Visit[]): void {
+/** Returns a technical message when `previousVisitId` forms a cycle, and otherwise null. */
+export function describeVisitCycle(visits: readonly Visit[]): string | null {
   const previousIds = new Map(visits.map(({ id, previousVisitId }) => [id, previousVisitId]));
   for (const visit of visits) {
     const chain = new Set<string>();
     for (let id: string | null = visit.id; id !== null; id = previousIds.get(id) ?? null) {
-      if (chain.has(id)) throw createUnreadableError(`previousVisitId forms a cycle at visit "${id}"`);
+      if (chain.has(id)) return `previousVisitId forms a cycle at visit "${id}"`;
       chain.add(id);
     }
     // These visits are acyclic, so later traversals can stop at them.
     for (const id of chain) previousIds.delete(id);
   }
+  return null;
 }
 
 function assertMediaListed(records: RecordSet, { files, missingFiles }: Manifest): void {
@@ -62,6 +64,7 @@ function assertMediaListed(records: RecordSet, { files, missingFiles }: Manifest
 export function assertConsistent(records: RecordSet, manifest: Manifest): void {
   assertUniqueAndCounted(records, manifest);
   assertParentsExist(records);
-  assertNoVisitCycle(records.visit);
+  const cycleMessage = describeVisitCycle(records.visit);
+  if (cycleMessage !== null) throw createUnreadableError(cycleMessage);
   assertMediaListed(records, manifest);
 }

@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { Platform } from 'react-native';
 
 import type { DocumentPicker } from '../DocumentPicker';
 
@@ -8,6 +9,8 @@ export const deviceDocumentPicker: DocumentPicker = {
     // copy on the main thread.
     const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: false });
     const asset = assets?.[0];
-    return asset ? { uri: asset.uri, size: asset.size ?? null } : null;
+    if (!asset) return null;
+    // iOS's picker always copies the document to the app's `tmp` directory.
+    return { uri: asset.uri, isTemporaryCopy: Platform.OS === 'ios', size: asset.size ?? null };
   },
 };

@@ -17,6 +17,23 @@ import { MissingFileRows } from './MissingFileRows';
 import { StepLayout } from './StepLayout';
 import { EXPORT_TITLE } from './titles';
 
+const READY_SUMMARY = {
+  icon: FolderDown,
+  heading: 'Now save it somewhere safe',
+  detail: 'Choose a cloud drive or a computer, so the backup outlives this phone.',
+};
+const SAVED_SUMMARY = {
+  icon: CircleCheck,
+  tone: 'done',
+  heading: 'Backup saved',
+  detail: 'To get your work back on any phone, choose this file in Restore backup.',
+} as const;
+const UNRESTORABLE_SUMMARY = {
+  icon: FolderDown,
+  heading: 'File saved',
+  detail: 'It opens on a computer, but doesn’t count as a backup.',
+};
+
 export function ExportDeliveryStep({ backup }: { backup: ExportedBackup }): ReactElement {
   const context = useServiceContext();
   const navigation = useAppNavigation();
@@ -50,17 +67,11 @@ export function ExportDeliveryStep({ backup }: { backup: ExportedBackup }): Reac
   }
 
   const isSaved = stage === 'saved';
+  const savedSummary = backup.isRestorable ? SAVED_SUMMARY : UNRESTORABLE_SUMMARY;
   return (
     <StepLayout
       title={EXPORT_TITLE}
-      icon={isSaved ? CircleCheck : FolderDown}
-      tone={isSaved ? 'done' : 'info'}
-      heading={isSaved ? 'Backup saved' : 'Now save it somewhere safe'}
-      detail={
-        isSaved
-          ? 'To get your work back on any phone, choose this file in Restore backup.'
-          : 'Choose a cloud drive or a computer, so the backup outlives this phone.'
-      }
+      {...(isSaved ? savedSummary : READY_SUMMARY)}
       actions={
         isSaved ? (
           <Button label="Done" onPress={() => navigation.goBack()} />

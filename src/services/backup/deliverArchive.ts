@@ -23,9 +23,12 @@ export function shareArchive(
   return shareSheet.shareFile({ uri: fileStore.getUri(path), fileName, mimeType: 'application/zip' });
 }
 
-/** The share sheet does not report a cancellation, so after sharing only the user's word records a backup. */
-export function recordBackup(context: ServiceContext, { createdAt }: ExportedBackup): Promise<void> {
-  return changeSettings(context, { lastBackupAt: createdAt });
+/**
+ * Records nothing for an archive that restore would refuse. The share sheet does not report a cancellation, so
+ * after sharing call it only when the user confirms.
+ */
+export async function recordBackup(context: ServiceContext, backup: ExportedBackup): Promise<void> {
+  if (backup.isRestorable) await changeSettings(context, { lastBackupAt: backup.createdAt });
 }
 
 /** Returns false, and records nothing, when the user cancels the picker. */

@@ -31,8 +31,12 @@ async function extractAndValidate(
 ): Promise<StagedBackup> {
   const archivePath = `${stagingDirectory}/archive.zip`;
   const outputDirectory = `${stagingDirectory}/content`;
-  await assertFreeSpace(fileStore, document.size ?? 0);
-  await fileStore.copyFromUri(document.uri, archivePath);
+  if (document.isTemporaryCopy) {
+    await fileStore.moveFromUri(document.uri, archivePath);
+  } else {
+    await assertFreeSpace(fileStore, document.size ?? 0);
+    await fileStore.copyFromUri(document.uri, archivePath);
+  }
 
   const layout = inspectEntries(await archiver.listEntries(archivePath));
   await assertFreeSpace(fileStore, layout.extractedBytes + layout.dumpBytes * DATABASE_BYTES_PER_DUMP_BYTE);

@@ -1,6 +1,8 @@
 import type { Connection } from '../../db/Database';
 import { getRecordPage } from '../../db/queries/backup';
+import { selectRecords } from '../../db/queries/records';
 import { getSettings } from '../../db/queries/settings';
+import { describeVisitCycle } from '../../domain/backup/assertConsistent';
 import type { BackupSettings } from '../../domain/backup/format';
 import { getMediaPaths } from '../../domain/mediaPaths';
 import { ENTITIES, type Entity } from '../../domain/records';
@@ -32,7 +34,8 @@ export async function writeDump(
   const settings: BackupSettings = { captureCount, dailyReviewTime };
   const recordCounts = {} as Record<Entity, number>;
   const mediaPaths = new Set<string>();
-  let validationMessage: string | null = null;
+  // Foreign keys guarantee the other references that restore checks.
+  let validationMessage = describeVisitCycle(await selectRecords(connection, 'visit'));
 
   await appendText(fileStore, dumpPath, `{"settings":${JSON.stringify(settings)},"records":{`);
   for (const [entityIndex, entity] of ENTITIES.entries()) {

@@ -3,6 +3,7 @@ import type { Draft, DraftVoiceNote } from '../../domain/draft';
 import { AppError } from '../../domain/errors';
 import { assertPhotoCountAllowed, assertVoiceNoteAbsent } from '../../domain/mediaLimits';
 import type { AnnotatedPhoto, Shape } from '../../domain/records';
+import { deleteUnreferencedMedia } from '../media/deleteUnreferencedMedia';
 import type { ServiceContext } from '../ServiceContext';
 
 /** Commits the changes that `getChanges` returns, and resolves to the draft as it was before. */
@@ -49,7 +50,7 @@ export async function removeDraftPhoto(context: ServiceContext, photoId: string)
     photos: photos.filter(({ id }) => id !== photoId),
   }));
   const removedPhoto = previousDraft.photos.find(({ id }) => id === photoId);
-  if (removedPhoto !== undefined) await context.fileStore.deletePath(removedPhoto.filePath);
+  if (removedPhoto !== undefined) await deleteUnreferencedMedia(context, [removedPhoto.filePath]);
 }
 
 /** `voiceNote` comes from `storeAudioFile`. */
@@ -62,5 +63,5 @@ export async function addDraftVoiceNote(context: ServiceContext, voiceNote: Draf
 
 export async function removeDraftVoiceNote(context: ServiceContext): Promise<void> {
   const { voiceNote } = await updateDraft(context, () => ({ voiceNote: null }));
-  if (voiceNote !== null) await context.fileStore.deletePath(voiceNote.filePath);
+  if (voiceNote !== null) await deleteUnreferencedMedia(context, [voiceNote.filePath]);
 }

@@ -3,8 +3,9 @@ import type { ServiceContext } from '../ServiceContext';
 import { findUnreferencedPaths } from './findUnreferencedPaths';
 
 /**
- * Deletes those of `paths` that no record or draft names. The caller holds the media lock. A failure is logged
- * and not thrown: the caller's change is already decided, and the purge job finds the files again.
+ * Deletes those of `paths` that no record or draft names. The caller holds the media lock, unless the files
+ * were the draft's, which no backup lists. A failure is logged and not thrown:
+ * the caller's change is already decided, and the purge job finds the files again.
  */
 export async function deleteUnreferencedMedia(
   context: ServiceContext,

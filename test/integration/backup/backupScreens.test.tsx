@@ -66,6 +66,17 @@ test('a shared backup counts only when the user confirms that it arrived', async
   expect((await context.database.read(getSettings)).lastBackupAt).toBe(context.clock.getTime());
 });
 
+test('the screen stays on during an export, and not after it', async () => {
+  const context = await openSettings();
+  await pressButton('Export backup, Never');
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Create backup' }));
+  expect(context.wakeLock.isHeld()).toBe(true);
+
+  await screen.findByText('Now save it somewhere safe');
+  expect(context.wakeLock.isHeld()).toBe(false);
+});
+
 test('a corrupt archive shows "Backup could not be read"', async () => {
   const context = await renderApp();
 

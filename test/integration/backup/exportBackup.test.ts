@@ -85,6 +85,31 @@ test('a record that restore would refuse is exported, with a warning', async () 
   expect(context.takeLoggedErrors()).toHaveLength(1);
 });
 
+test('a visit cycle that restore would refuse is exported, and does not count as a backup', async () => {
+  const context = await createTestContext();
+  const { visit } = await seedContent(context);
+  await context.database.write((connection) =>
+    putRecords(connection, 'visit', [{ ...visit, previousVisitId: visit.id }]),
+  );
+  context.directoryPicker.setSelection(createTemporaryDirectory());
+
+  expect(await saveBackup(context, await exportBackup(context, SILENT_TASK))).toBe(true);
+
+  expect((await context.database.read(getSettings)).lastBackupAt).toBeNull();
+  expect(context.takeLoggedErrors()).toHaveLength(1);
+});
+
+test('a launch frees the space of an interrupted export before it writes to the database', async () => {
+  const context = await createTestContext();
+  await exportBackupFile(context);
+  const dependencies = await context.relaunchDependencies();
+  dependencies.disk.setDatabaseWritesFailing(true);
+
+  await expect(createServiceContext(dependencies)).rejects.toThrow();
+
+  expect(await dependencies.fileStore.listDirectory('temporary')).toEqual([]);
+});
+
 test('export refuses to start without enough free space', async () => {
   const context = await createTestContext();
   context.disk.setFreeBytes(5_000_000);

@@ -1,12 +1,18 @@
+import { existsSync } from 'node:fs';
+import { pathToFileURL } from 'node:url';
+
 import { strToU8 } from 'fflate';
 
+import { putDraft } from '../../../src/db/queries/drafts';
 import { searchFindings } from '../../../src/db/queries/findingSummaries';
 import { getSettings } from '../../../src/db/queries/settings';
 import { getTrashItems } from '../../../src/db/queries/trash';
+import { stageBackup } from '../../../src/services/backup/stageBackup';
+import { removeDraftPhoto, removeDraftVoiceNote } from '../../../src/services/capture/editDraft';
 import { saveDraft } from '../../../src/services/capture/saveDraft';
 import { listMediaFiles } from '../../../src/services/media/listMediaFiles';
 import { changeSettings } from '../../../src/services/settings/changeSettings';
-import { exportBackupFile, restoreBackupFile, stageBackupFile } from '../../support/backupFiles';
+import { exportBackupFile, restoreBackupFile, SILENT_TASK, stageBackupFile } from '../../support/backupFiles';
 import { captureFinding, fillDraft } from '../../support/captureFinding';
 import { createTestContext, type TestContext } from '../../support/createTestContext';
 import { readEntries, writeEntries } from './support/editArchive';
@@ -41,6 +47,19 @@ test('staging reports the live content and changes nothing', async () => {
   expect(counts).toEqual({ visitCount: 2, findingCount: 1, photoCount: 1, voiceNoteCount: 1 });
   expect(await readState(target)).toEqual(stateBefore);
   expect(await listMediaFiles(target.fileStore)).toEqual([]);
+});
+
+test.each([
+  [true, false],
+  [false, true],
+])('with isTemporaryCopy %p, the picked file exists after staging: %p', async (isTemporaryCopy, exists) => {
+  await stageBackup(
+    target,
+    { uri: pathToFileURL(archivePath).href, isTemporaryCopy, size: null },
+    SILENT_TASK,
+  );
+
+  expect(existsSync(archivePath)).toBe(exists);
 });
 
 test('the replaced media and the staging directory are removed', async () => {
@@ -82,6 +101,20 @@ test('the unsaved draft survives, and can be saved', async () => {
   expect(state.draft).toEqual(draft);
   expect(Object.values(state.checksums)).not.toContain(null);
   expect(await saveDraft(target)).toMatchObject({ text: 'Unsaved' });
+});
+
+// A phone that is set up from another's system backup starts with the same draft.
+test('discarding a draft keeps the files that a restored record also names', async () => {
+  await fillDraft(source, { photos: 1, voiceNoteSeconds: 2 });
+  const { draft } = await readState(source);
+  await target.database.write((connection) => putDraft(connection, draft));
+  await saveDraft(source);
+  await restoreBackupFile(target, await exportBackupFile(source));
+
+  await removeDraftPhoto(target, draft.photos[0]?.id ?? '');
+  await removeDraftVoiceNote(target);
+
+  expect(await readState(target)).toEqual(await readState(source));
 });
 
 test('sync turns off, the device ID changes, and App Lock stays', async () => {

@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { Platform } from 'react-native';
 
 import { deviceDocumentPicker } from './deviceDocumentPicker';
 
@@ -8,7 +9,11 @@ test('picks any type of file without a cache copy', async () => {
   const asset = { uri: 'content://downloads/7', name: 'a.zip', size: 9, lastModified: 0 };
   jest.mocked(getDocumentAsync).mockResolvedValueOnce({ canceled: false, assets: [asset] });
 
-  expect(await deviceDocumentPicker.pickDocument()).toEqual({ uri: asset.uri, size: 9 });
+  expect(await deviceDocumentPicker.pickDocument()).toEqual({
+    uri: asset.uri,
+    isTemporaryCopy: Platform.OS === 'ios',
+    size: 9,
+  });
   expect(getDocumentAsync).toHaveBeenCalledWith({ type: '*/*', copyToCacheDirectory: false });
 });
 
