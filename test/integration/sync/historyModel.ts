@@ -17,6 +17,8 @@ export interface HistoryModel {
   addUserWrite(key: string, label: string, deviceId: string, now: number, previousUpdatedAt?: number): void;
   /** Notes a version seen on a phone. Returns false when no user's write or automatic write explains it. */
   addObservedVersion(key: string, label: string, updatedAt: number): boolean;
+  /** Without this, an automatic write never changes a label. */
+  allowAutomaticRestore(key: string): void;
   getKeys(): string[];
   /** Returns one label, or several when an automatic write ties for the latest. */
   getExpectedLabels(key: string): string[];
@@ -25,6 +27,7 @@ export interface HistoryModel {
 
 export function createHistoryModel(): HistoryModel {
   const versionsByKey = new Map<string, ModelVersion[]>();
+  const restorableKeys = new Set<string>();
   const getVersions = (key: string): ModelVersion[] => versionsByKey.get(key) ?? [];
 
   function addVersion(key: string, version: ModelVersion): void {
@@ -39,12 +42,15 @@ export function createHistoryModel(): HistoryModel {
       const versions = getVersions(key);
       const isAutomatic = versions.some((base) => {
         const drift = updatedAt - base.updatedAt;
-        const isVisitRevival = key.startsWith('visit/') && base.label === DELETED;
-        return drift > 0 && drift <= MAX_AUTOMATIC_DRIFT_MS && (base.label === label || isVisitRevival);
+        const isRestore = restorableKeys.has(key) && base.label === DELETED;
+        return drift > 0 && drift <= MAX_AUTOMATIC_DRIFT_MS && (base.label === label || isRestore);
       });
       if (versions.some((version) => version.updatedAt === updatedAt && version.label === label)) return true;
       if (isAutomatic) addVersion(key, { label, updatedAt, deviceId: null });
       return isAutomatic;
+    },
+    allowAutomaticRestore(key) {
+      restorableKeys.add(key);
     },
     getKeys: () => [...versionsByKey.keys()],
     getExpectedLabels(key) {

@@ -21,7 +21,7 @@ import {
   addNewMedia,
   addUserWrite,
   excludePurgedMedia,
-  runStatusAction,
+  runCascadingAction,
   selectItem,
   selectRecord,
   selectTrashedFinding,
@@ -138,13 +138,10 @@ export const OPERATIONS = {
   async restoreFinding(step) {
     const finding = await selectTrashedFinding(step);
     if (!finding) return;
-    const visit = await readRecord(step.phone.context, 'visit', finding.visitId);
-    await runStatusAction(step, () =>
+    await runCascadingAction(step, () =>
       restoreFromTrash(step.phone.context, { entity: 'finding', id: finding.id }),
     );
     addUserWrite(step, 'finding', finding, finding.text ?? '');
-    if (visit && visit.deletedAt !== null)
-      addUserWrite(step, 'visit', visit, visit.name || 'Restored findings');
   },
   async purgeFinding(step) {
     const finding = await selectTrashedFinding(step);

@@ -1,5 +1,5 @@
 /** What the operations of a random history share. */
-import type { Entity, Finding, RecordsByEntity, SyncedRecord } from '../../../src/domain/records';
+import type { Entity, Finding, RecordsByEntity, SyncedRecord, Visit } from '../../../src/domain/records';
 import type { TestContext } from '../../support/createTestContext';
 import { DELETED, type HistoryModel } from './historyModel';
 import { readRecords } from './phones';
@@ -76,15 +76,29 @@ export async function addNewMedia(step: Step, findingId: string): Promise<void> 
   }
 }
 
-/** Runs an action that may set statuses, and tells the model of each finding whose status it set. */
-export async function runStatusAction(step: Step, action: () => Promise<void>): Promise<void> {
-  const { context } = step.phone;
-  const previousFindings = await readRecords(context, 'finding');
+/** The fields that an action on one record can change in others. */
+function getCascadeState(record: Visit | Finding): string {
+  return `${record.deletedAt === null}/${'name' in record ? record.previousVisitId : record.statusId}`;
+}
+
+/** Runs `action`, and tells the model of each visit and finding that it restored, relinked or gave a status. */
+export async function runCascadingAction(step: Step, action: () => Promise<void>): Promise<void> {
+  const readAll = async (): Promise<(Visit | Finding)[]> => [
+    ...(await readRecords(step.phone.context, 'visit')),
+    ...(await readRecords(step.phone.context, 'finding')),
+  ];
+  const previousRecords = await readAll();
   await action();
-  for (const [index, finding] of (await readRecords(context, 'finding')).entries()) {
-    const previous = previousFindings[index];
-    if (previous === undefined || previous.statusId === finding.statusId) continue;
-    addUserWrite(step, 'finding', previous, previous.deletedAt === null ? (previous.text ?? '') : DELETED);
+  for (const [index, record] of (await readAll()).entries()) {
+    const previous = previousRecords[index];
+    if (previous === undefined || getCascadeState(previous) === getCascadeState(record)) continue;
+    const content = 'name' in previous ? previous.name || 'Restored findings' : (previous.text ?? '');
+    addUserWrite(
+      step,
+      'name' in previous ? 'visit' : 'finding',
+      previous,
+      record.deletedAt === null ? content : DELETED,
+    );
   }
 }
 

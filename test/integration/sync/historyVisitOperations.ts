@@ -11,7 +11,7 @@ import {
   addNewMedia,
   addUserWrite,
   excludePurgedMedia,
-  runStatusAction,
+  runCascadingAction,
   selectItem,
   selectRecord,
   type Step,
@@ -59,7 +59,7 @@ export const VISIT_OPERATIONS = {
     const result = await selectEditableResult(step);
     const outcome = selectItem(REINSPECTION_OUTCOMES, step);
     if (!result || !outcome) return;
-    await runStatusAction(step, () => recordOutcome(step.phone.context, { resultId: result.id, outcome }));
+    await runCascadingAction(step, () => recordOutcome(step.phone.context, { resultId: result.id, outcome }));
   },
   async addResultPhoto(step) {
     const result = await selectEditableResult(step);
@@ -72,11 +72,14 @@ export const VISIT_OPERATIONS = {
     const visit = await selectLastVisit(step);
     if (!visit) return;
     const findings = await readRecords(context, 'finding');
-    await runStatusAction(step, () => deleteVisit(context, visit.id));
+    await runCascadingAction(step, () => deleteVisit(context, visit.id));
     addUserWrite(step, 'visit', visit, DELETED);
+    step.model.allowAutomaticRestore(`visit/${visit.id}`);
     for (const finding of findings) {
-      if (finding.visitId === visit.id && finding.deletedAt === null)
-        addUserWrite(step, 'finding', finding, DELETED);
+      if (finding.visitId !== visit.id || finding.deletedAt !== null) continue;
+      addUserWrite(step, 'finding', finding, DELETED);
+      // Work in a later re-inspection brings back this visit with its findings.
+      step.model.allowAutomaticRestore(`finding/${finding.id}`);
     }
     for (const { id, reinspectionResultId } of await readRecords(context, 'photo')) {
       const result = await readRecord(context, 'reinspectionResult', reinspectionResultId ?? '');
@@ -88,7 +91,7 @@ export const VISIT_OPERATIONS = {
     const visit = await selectTrashedVisit(step);
     if (!visit) return;
     const findings = await readRecords(context, 'finding');
-    await runStatusAction(step, () => restoreFromTrash(context, { entity: 'visit', id: visit.id }));
+    await runCascadingAction(step, () => restoreFromTrash(context, { entity: 'visit', id: visit.id }));
     addUserWrite(step, 'visit', visit, visit.name);
     for (const finding of findings) {
       if (finding.visitId === visit.id && finding.deletedAt === visit.deletedAt && finding.text !== null) {
