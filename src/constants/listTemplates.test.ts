@@ -35,6 +35,9 @@ describe.each(LIST_TEMPLATES)('$name', ({ id }) => {
     'Socket fixed at an angle',
     'Fire door wedged, found closed later',
     'Completed paintwork is patchy',
+    'No further action taken by the builder',
+    'Sash closed out of square',
+    'Gap showing now. Complete before handover',
   ])('closed by mistake: %j is not signed off', (text) => {
     expect(matchListItems(text, items).statusId).not.toBe('Signed off');
   });
@@ -49,6 +52,10 @@ test.each([
     'Monitor mould in the cellar',
     'Basement, Monitor, Main contractor, Damp & insulation',
   ],
+  ['general-building', 'Machine room: sheave worn', 'Plant room, Open, Lift engineer, Lifts & elevators'],
+  ['general-building', 'Provide GFI in the laundry', 'Utility room, Open, Electrician, Electrical'],
+  ['snagging', 'Master bed window handle stiff', 'Bedroom 1, Open, Glazier, Windows & glazing'],
+  ['safety-walk', 'Operative on the roof not clipped on', 'Roof, Open, Supervisor, Work at height'],
   ['snagging', 'Bedroom two skirting board loose', 'Bedroom 2, Open, Carpenter, Joinery'],
   ['snagging', 'Ensuite grout cracked', 'En suite, Open, Tiler, Floors & tiling'],
   ['snagging', 'Lounge outlet not working', 'Living room, Open, Electrician, Electrical'],

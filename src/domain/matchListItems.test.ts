@@ -156,6 +156,25 @@ describe('done statuses', () => {
     'Complete the sealant',
     'builder says it is fixed',
     'nie fixed',
+    'Hinge now fixed. Door still binds on the frame.',
+    'Tap now fixed. New one drips.',
+    'leak now fixed ceiling to be redecorated',
+    'radiator now fixed to the wall at an angle',
+    'Previously signed off, crack has reappeared',
+    'Electrician to have board signed off',
+    'Have gas cert signed off',
+    'Kitchen signed off, utility not',
+    'two of five sockets now fixed',
+    'One now fixed, other three remain',
+    'Only the left side is now fixed',
+    'Site manager told me it is now fixed',
+    'confirm leak now fixed',
+    'is the leak now fixed',
+    'now complete the grouting',
+    'Punch item signed off prematurely',
+    'Roof work signed off without a permit',
+    'Lock now fixed, no keys supplied',
+    'Label is signed. Off centre',
   ])('%j is outstanding', (text) => {
     expect(matchListItems(text, items).statusId).toBeNull();
   });
@@ -171,6 +190,9 @@ describe('done statuses', () => {
     'was not closing now fixed',
     'did not latch but has been repaired',
     'fixed, no further leaks',
+    'Now fixed. No longer leaking.',
+    'Has been repaired',
+    'Repaired by the roofer yesterday. Looks good.',
     'hinge to be oiled\nsigned off',
   ])('%j is done', (text) => {
     expect(matchListItems(text, items).statusId).toBe('Done');

@@ -7,12 +7,14 @@ import { IN_PROGRESS, MONITOR, OPEN, SIGNED_OFF } from './statuses';
 const NO_ACCESS = `no entry, no response, no answer, not accessible, inaccessible, access denied, access refused,
   denied access, refused access, entry denied, entry refused, denied entry, refused entry, gain entry, gain access,
   unable to, could not access, could not inspect, not inspected, unverified, not verified, nobody home,
-  no one home, refused to answer, refused to allow, locked out, refuse entry, verify detectors, reinspection`;
+  no one home, refused to answer, refused to allow, locked out, refuse entry, verify detectors, reinspection,
+  no one answered, nobody answered, not seen, not admitted, not available for inspection`;
 
 const PERMITS = `without permit, without a permit, no permit, obtain permit, obtain a permit, building permit,
   permit expired, unpermitted, unauthorised, unauthorized, illegal, planning permission, building control,
   building regulations, approved plans, approved drawings, contrary to, stop work, posted, no plans, without plans, without approval, inspection report, licence, license,
-  certificate, registration, register, zoning, change of use, conversion, logbook`;
+  certificate, registration, register, zoning, change of use, conversion, logbook, plans and permit,
+  scope of permit, cease work, dwelling unit added, vacant building, building vacant, vacant and open`;
 
 const SIGNS = `sign, notice, placard, address, house number, door number, ownership, owner's name,
   identification, mailbox`;
@@ -33,7 +35,7 @@ export const GENERAL_BUILDING: ListTemplate = {
       Stairs: ROOMS.stairs,
       Kitchen: ROOMS.kitchen,
       'Living room': [ROOMS.livingRoom, 'dining room', ROOMS.diningRoom],
-      Bedroom: 'nursery, guest room, box room',
+      Bedroom: 'sleeping room, nursery, guest room, box room',
       Bathroom: [ROOMS.bathroom, ROOMS.cloakroom, 'en suite, toilet, shower'],
       'Utility room': ROOMS.utilityRoom,
       Office: ROOMS.office,
@@ -70,13 +72,13 @@ export const GENERAL_BUILDING: ListTemplate = {
       Electrician: [TRADES.electrician, SERVICES.electrical],
       'Heating engineer': [TRADES.heatingEngineer, SERVICES.heating, SERVICES.ventilation],
       Landscaper: [TRADES.landscaper, FABRIC.fences, FABRIC.paving, FABRIC.planting],
+      'Lift engineer': ['elevator mechanic, elevator contractor', SERVICES.lifts],
+      'Pest controller': ['pest control', FABRIC.pests],
       'Building manager': [
         'property manager, facilities, caretaker, janitor, landlord, managing agent',
         SERVICES.fire,
         SERVICES.escape,
-        SERVICES.lifts,
         FABRIC.waste,
-        FABRIC.pests,
         NO_ACCESS,
         PERMITS,
         SIGNS,

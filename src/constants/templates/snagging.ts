@@ -18,8 +18,10 @@ export const SNAGGING: ListTemplate = {
       Cloakroom: ROOMS.cloakroom,
       Office: ROOMS.office,
       Stairs: ROOMS.stairs,
-      'Bedroom 1': 'bed 1, master bedroom, main bedroom, primary bedroom, principal bedroom, first bedroom',
-      'En suite': 'master en suite, en suite bathroom, bedroom 1 en suite, master bathroom, primary bathroom',
+      'Bedroom 1':
+        'bed 1, master bed, primary closet, master closet, master bedroom, main bedroom, primary bedroom, principal bedroom, first bedroom',
+      'En suite':
+        'master en suite, en suite bathroom, bedroom 1 en suite, master bathroom, master bath, primary bathroom, primary bath',
       'Bedroom 2': 'bed 2, second bedroom',
       'Bedroom 3': 'bed 3, third bedroom',
       'Bedroom 4': 'bed 4, fourth bedroom',

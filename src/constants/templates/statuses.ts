@@ -16,7 +16,11 @@ export const OPEN = defineStatus(
   unguarded, expired, inadequate, poor, failed, not working, not fixed, not fitted, not installed,
   not closing, not sealed, not wearing, not level, out of plumb, out of order, needs, requires, required,
   to be, make good, touch up, replace, crooked, noisy, sticks, rubs, squeaks, creaks, won't, doesn't, dirty,
-  patchy, out of date, not tied, not secured, overloaded`,
+  patchy, out of date, not tied, not secured, overloaded, stiff, warped, bowed, bulging, buckled, blown,
+  crumbling, collapsed, dilapidated, decayed, deteriorating, spalled, flaky, washed out, shifted, separated,
+  detached, frayed, burnt, burned, undersized, inoperable, inoperative, improper, insufficient, unprotected,
+  unsealed, out of alignment, out of square, out of level, off track, not draining, not clipped, provide, install,
+  remove, submit, obtain`,
 );
 
 export const IN_PROGRESS = defineStatus(

@@ -1,61 +1,45 @@
+import {
+  ALL_CLEAR_WORDS,
+  DEADLINES,
+  DEFERRALS,
+  DETERMINERS,
+  IMPERATIVES,
+  NEGATIONS,
+  NEGATIVE_ANSWERS,
+  PAST_AUXILIARIES,
+  PREDICATE_STARTS,
+  PRESENT_AUXILIARIES,
+  QUALIFIERS,
+  REOPENINGS,
+} from './completionCues';
 import type { Token } from './tokenizeText';
 
-function createWordSet(words: string): ReadonlySet<string> {
-  return new Set(words.trim().split(/\s+/));
-}
-
-/** Words that cancel a later phrase of their own clause: "not fixed", "half done", "contractor says done". */
-const NEGATIONS = createWordSet(`
-  not no never non un nor neither none nothing without cannot cant isnt arent wasnt werent hasnt havent hadnt
-  didnt doesnt dont wont couldnt wouldnt shouldnt aint unable fail fails failed refuse refused refuses
-  half part partly partial partially almost nearly mostly barely hardly far temporarily temp
-  poorly badly incorrectly wrongly improperly inadequately insecurely loosely insufficiently
-  says said claims claimed supposedly apparently allegedly reportedly
-  being getting get gets once when until till before after if unless whether upon
-  nie nicht kein keine pas sin nao niet nu не 不 未 没 沒 待 لم غير
-`);
-
-/** Words that defer the rest of their sentence: "to be filled, sanded and completed". */
-const DEFERRALS = createWordSet(`
-  be need needs needing require requires requiring must should shall will would could may might yet
-  await awaits awaiting waiting pending please pls ensure sure confirm check verify keep want wants
-  gonna gotta ill itll theyll tb tbc due expect expected supposed scheduled
-`);
-
-/** Words that cancel an earlier phrase of their own clause: "fixed incorrectly", "completed by Friday". */
-const QUALIFIERS = createWordSet(`
-  incorrectly wrongly wrong improperly inadequately insecurely loosely poorly badly partly partially
-  temporarily upside mistake error tomorrow next soon later asap once when if unless until
-`);
-
-/** Words that reopen an earlier phrase of their sentence: "fixed, but still leaks". */
-const EXCEPTIONS = createWordSet(
-  'but except apart however although though still yet pending subject awaiting',
-);
-
-const WEEKDAYS = createWordSet('monday tuesday wednesday thursday friday saturday sunday end');
-const NEGATIVE_ANSWERS = createWordSet('no not nope false');
-
-const QUESTION_VERBS = createWordSet('is was has have are were');
-const PRONOUNS = createWordSet('it this that these they the');
-
-/** Status words that are also commands: "complete the sealant". */
-const IMPERATIVES = createWordSet('complete close clear finish');
-
 /** Bounds each scan, so that a long dictated note without punctuation costs linear time. */
-const MAX_SCAN_TOKENS = 16;
+const MAX_SCAN_TOKENS = 32;
 
-function isCue(token: Token | undefined): boolean {
-  return token !== undefined && (NEGATIONS.has(token.word) || DEFERRALS.has(token.word));
+function getWord(tokens: readonly Token[], index: number): string {
+  return tokens[index]?.word ?? '';
 }
 
-/** Dictation drops the question mark, so "is it fixed" is known by its word order. */
-function startsQuestion(tokens: readonly Token[], index: number): boolean {
-  return (
-    tokens[index - 1]?.boundary !== 'none' &&
-    QUESTION_VERBS.has(tokens[index]?.word ?? '') &&
-    PRONOUNS.has(tokens[index + 1]?.word ?? '')
-  );
+function startsClause(tokens: readonly Token[], index: number): boolean {
+  return tokens[index - 1]?.boundary !== 'none';
+}
+
+/** Dictation drops the question mark, so "is it fixed" and "have boiler signed off" are known by word order. */
+function startsQuestionOrRequest(tokens: readonly Token[], index: number): boolean {
+  const word = getWord(tokens, index);
+  const nextWord = getWord(tokens, index + 1);
+  if (word === 'have' && getWord(tokens, index - 1) === 'to') return true;
+  if (!startsClause(tokens, index)) return false;
+  if (PAST_AUXILIARIES.has(word)) return DETERMINERS.has(nextWord);
+  return PRESENT_AUXILIARIES.has(word) && !PREDICATE_STARTS.has(nextWord);
+}
+
+/** "80 percent" and "2 of". */
+function endsFraction(tokens: readonly Token[], index: number): boolean {
+  const word = getWord(tokens, index);
+  const previousWord = getWord(tokens, index - 1);
+  return word === 'percent' ? previousWord !== '100' : word === 'of' && /^\d+$/.test(previousWord);
 }
 
 function isCancelledBefore(tokens: readonly Token[], startIndex: number): boolean {
@@ -63,15 +47,23 @@ function isCancelledBefore(tokens: readonly Token[], startIndex: number): boolea
   for (let index = startIndex - 1; index >= startIndex - MAX_SCAN_TOKENS; index -= 1) {
     const token = tokens[index];
     if (!token || token.boundary === 'sentence' || token.boundary === 'question') return false;
-    // "Now" starts a new statement, as in "was not closing now fixed", unless a cue governs it.
-    if (tokens[index + 1]?.word === 'now') return token.boundary === 'none' && isCue(token);
     if (token.word === 'but') return false;
-    if (startsQuestion(tokens, index)) return true;
-    if (token.word === 'percent') return tokens[index - 1]?.word !== '100';
+    if (DEFERRALS.has(token.word) || endsFraction(tokens, index)) return true;
+    if (startsQuestionOrRequest(tokens, index)) return true;
     isSameClause &&= token.boundary === 'none';
-    if (DEFERRALS.has(token.word) || (isSameClause && NEGATIONS.has(token.word))) return true;
+    if (isSameClause && NEGATIONS.has(token.word)) return true;
+    // "Now" starts a new clause, as in "was not closing now fixed", unless it continues one: "no tap is now fixed".
+    if (getWord(tokens, index + 1) === 'now' && !PRESENT_AUXILIARIES.has(token.word)) isSameClause = false;
   }
   return false;
+}
+
+/** True for each word of "no leaks" and "no further leaks". */
+function isInAllClear(tokens: readonly Token[], index: number): boolean {
+  return [index, index - 1, index - 2].some(
+    (startIndex) =>
+      getWord(tokens, startIndex) === 'no' && ALL_CLEAR_WORDS.has(getWord(tokens, startIndex + 1)),
+  );
 }
 
 function isCancelledAfter(tokens: readonly Token[], endIndex: number): boolean {
@@ -80,24 +72,39 @@ function isCancelledAfter(tokens: readonly Token[], endIndex: number): boolean {
     const previous = tokens[index - 1];
     const token = tokens[index];
     if (isSameClause && previous?.boundary === 'question') return true;
-    if (!previous || !token || previous.boundary === 'sentence') return false;
-    isSameClause &&= previous.boundary === 'none';
+    if (!previous || !token) return false;
+    if (REOPENINGS.has(token.word) && !isInAllClear(tokens, index)) return true;
+    if (index === endIndex && NEGATIVE_ANSWERS.has(token.word)) return true;
 
-    const isLastOfClause = token.boundary !== 'none' || index === tokens.length - 1;
-    if (index === endIndex && isLastOfClause && NEGATIVE_ANSWERS.has(token.word)) return true;
-    if (EXCEPTIONS.has(token.word) || (isSameClause && QUALIFIERS.has(token.word))) return true;
-    if (isSameClause && previous.word === 'by' && WEEKDAYS.has(token.word)) return true;
+    isSameClause &&= previous.boundary === 'none';
+    const isDeadline = previous.word === 'by' && DEADLINES.has(token.word);
+    const isOutOf = previous.word === 'out' && token.word === 'of';
+    if (isSameClause && (QUALIFIERS.has(token.word) || isDeadline || isOutOf)) return true;
   }
   return false;
 }
 
+/** "Decorator to complete", "complete the sealant" and "now complete the sealant". */
 function isCommand(tokens: readonly Token[], startIndex: number, endIndex: number): boolean {
-  const token = tokens[startIndex];
-  const previous = tokens[startIndex - 1];
-  if (!token || !IMPERATIVES.has(token.word)) return false;
-  const hasObject = tokens[endIndex - 1]?.boundary === 'none' && endIndex < tokens.length;
-  const startsClause = !previous || previous.boundary !== 'none' || previous.word === 'and';
-  return previous?.word === 'to' || (startsClause && hasObject);
+  const hasObject = !startsClause(tokens, endIndex) && endIndex < tokens.length;
+  if (
+    hasObject &&
+    IMPERATIVES.has(getWord(tokens, endIndex - 1)) &&
+    DETERMINERS.has(getWord(tokens, endIndex))
+  ) {
+    return true;
+  }
+  if (!IMPERATIVES.has(getWord(tokens, startIndex))) return false;
+  const previousWord = getWord(tokens, startIndex - 1);
+  return previousWord === 'to' || (hasObject && (startsClause(tokens, startIndex) || previousWord === 'and'));
+}
+
+/** "Door closed. Out of square" does not hold the phrase "closed out". */
+function spansClauses(tokens: readonly Token[], startIndex: number, endIndex: number): boolean {
+  // The full stops of an abbreviation such as "N.F.A." end no sentence.
+  return tokens
+    .slice(startIndex, endIndex - 1)
+    .some(({ word, boundary }) => word.length > 1 && boundary !== 'none');
 }
 
 /**
@@ -111,10 +118,12 @@ function isCommand(tokens: readonly Token[], startIndex: number, endIndex: numbe
  * | hinge not fixed               | true                   |
  * | to be eased, oiled and fixed  | true                   |
  * | fixed but still squeaks       | true                   |
+ * | fixed. Door still binds       | true                   |
  * | fixed?                        | true                   |
  */
 export function isOutstanding(tokens: readonly Token[], startIndex: number, endIndex: number): boolean {
   return (
+    spansClauses(tokens, startIndex, endIndex) ||
     isCancelledBefore(tokens, startIndex) ||
     isCancelledAfter(tokens, endIndex) ||
     isCommand(tokens, startIndex, endIndex)
