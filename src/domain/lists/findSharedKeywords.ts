@@ -10,7 +10,7 @@ export interface SharedKeyword {
 
 type ItemPhrases = Pick<ListItem, 'id' | 'kind' | 'name' | 'keywords'>;
 
-function findShared(
+function findSharedPhrases(
   item: ItemPhrases,
   listItems: readonly ListItem[],
   getKey: (phrase: string) => string,
@@ -27,10 +27,10 @@ function findShared(
 
 /** Checks a stored item against `listItems`. */
 export function findSharedKeywords(item: ListItem, listItems: readonly ListItem[]): SharedKeyword[] {
-  return findShared(item, listItems, getStoredPhraseKey);
+  return findSharedPhrases(item, listItems, getStoredPhraseKey);
 }
 
 /** Checks an item that is still being typed against `listItems`. */
 export function findDraftSharedKeywords(draft: ItemPhrases, listItems: readonly ListItem[]): SharedKeyword[] {
-  return findShared(draft, listItems, getPhraseKey);
+  return findSharedPhrases(draft, listItems, getPhraseKey);
 }

@@ -4,7 +4,8 @@ import type { ListItem } from '../records';
 import { collapseSpaces, deduplicateKeywords, splitKeywords } from './listItemDetails';
 import { type CommaMode, splitPastedRows } from './splitPastedRows';
 
-export type SkipReason = 'heading' | 'exists' | 'nameTooLong' | 'keywordTooLong' | 'tooManyKeywords';
+export type SkipReason =
+  'heading' | 'mailText' | 'exists' | 'nameTooLong' | 'keywordTooLong' | 'tooManyKeywords';
 
 export interface PastedItem {
   name: string;
@@ -14,8 +15,12 @@ export interface PastedItem {
 }
 
 const NAME_HEADER =
-  /^(name|((area|room|location|status|owner|trade|category|item)( name|s|es)?)|categories)$/;
+  /^(name|((area|room|location|status|owner|trade|company|contractor|subcontractor|category|item)( name|s|es)?)|categories)$/;
 const KEYWORD_HEADER = /^(key ?words?|synonyms|aliases|tags)\b/;
+
+const GREETING = /^(hi|hello|hey|dear|good (morning|afternoon|evening))\b/;
+const SIGN_OFF =
+  /^((many )?thanks|thank you|((kind|best) )?regards|best wishes|cheers|sent from my .+)[,.!]?$/;
 
 /** A title and a date may stand above a spreadsheet's header row. */
 const MAX_HEADER_INDEX = 5;
@@ -38,6 +43,21 @@ function findHeader(rows: readonly string[][]): Header | null {
     if (isHeader) return { rowIndex, nameIndex, keywordIndexes };
   }
   return null;
+}
+
+function joinCells(row: readonly string[]): string {
+  return row.filter(Boolean).join(', ');
+}
+
+/** Returns the rows of a mail's body. Without a sign-off the text is no mail, and "Hi vis" is an item. */
+function findBodyRange(rows: readonly string[][]): { startIndex: number; endIndex: number } {
+  const signOffIndex = rows.findIndex((row) => SIGN_OFF.test(foldText(joinCells(row))));
+  if (signOffIndex < 1) return { startIndex: 0, endIndex: rows.length };
+  return { startIndex: GREETING.test(foldText(rows[0]?.[0] ?? '')) ? 1 : 0, endIndex: signOffIndex };
+}
+
+function createSkippedItems(names: readonly string[], skipReason: SkipReason): PastedItem[] {
+  return names.map((name) => ({ name, keywords: [], skipReason }));
 }
 
 /** Returns each row as its name followed by its keyword cells. */
@@ -75,11 +95,11 @@ export function parsePastedList(
   commaMode: CommaMode | null,
   existingItems: readonly Pick<ListItem, 'name'>[],
 ): PastedItem[] {
-  const rows = splitPastedRows(text, commaMode);
+  const allRows = splitPastedRows(text, commaMode);
+  const { startIndex, endIndex } = findBodyRange(allRows);
+  const rows = allRows.slice(startIndex, endIndex);
   const header = commaMode === 'items' ? null : findHeader(rows);
-  const headings = rows
-    .slice(0, header ? header.rowIndex + 1 : 0)
-    .map((row) => row.filter(Boolean).join(', '));
+  const headings = rows.slice(0, header ? header.rowIndex + 1 : 0).map(joinCells);
 
   const itemsByName = new Map<string, PastedItem>();
   for (const [firstCell = '', ...keywordCells] of selectCells(rows, header)) {
@@ -88,7 +108,7 @@ export function parsePastedList(
       continue;
     }
     const hasColumns = commaMode === null && keywordCells.length > 0;
-    const [nameText = '', ...colonParts] = hasColumns ? [firstCell] : firstCell.split(/:\s/);
+    const [nameText = '', ...colonParts] = hasColumns ? [firstCell] : firstCell.split(/:(?![\d/])/);
     const name = collapseSpaces(nameText).replace(/ ?[,;:]$/, '');
     if (name === '') continue;
     const item = itemsByName.get(foldText(name)) ?? { name, keywords: [], skipReason: null };
@@ -102,7 +122,9 @@ export function parsePastedList(
     keywords: deduplicateKeywords(item.keywords),
   }));
   return [
-    ...headings.map((name): PastedItem => ({ name, keywords: [], skipReason: 'heading' })),
+    ...createSkippedItems(allRows.slice(0, startIndex).map(joinCells), 'mailText'),
+    ...createSkippedItems(headings, 'heading'),
     ...items.map((item) => ({ ...item, skipReason: getSkipReason(item, existingNames) })),
+    ...createSkippedItems(allRows.slice(endIndex).map(joinCells), 'mailText'),
   ];
 }

@@ -11,6 +11,7 @@ import type { PastedItem, SkipReason } from '../../domain/lists/parsePastedList'
 
 const SKIP_MESSAGES: Record<SkipReason, string> = {
   heading: 'Skipped: looks like a heading',
+  mailText: 'Skipped: looks like a greeting or signature',
   exists: 'Skipped: already in this list',
   nameTooLong: `Skipped: a name can have up to ${LIMITS.listItemNameLength} characters`,
   keywordTooLong: `Skipped: a keyword can have up to ${LIMITS.shortTextLength} characters`,
