@@ -18,7 +18,7 @@ export interface Notifications {
   getScheduled(): Promise<NotificationContent[]>;
   /** Returns the notifications that have fired and are still in the notification centre. */
   getDelivered(): Promise<NotificationContent[]>;
-  /** Replaces a scheduled notification with the same `id`. */
+  /** Replaces a scheduled notification with the same `id`. A date that has passed fires at once. */
   scheduleNotification(request: NotificationRequest): Promise<void>;
   cancelScheduled(id: string): Promise<void>;
   dismissDelivered(id: string): Promise<void>;

@@ -101,4 +101,13 @@ export async function reconcileNotifications(
     if (isScheduled && (!reschedulesAll || isDue(request, clock.getTime()))) continue;
     await notifications.scheduleNotification(request);
   }
+
+  if (!reschedulesAll) return;
+  // A force stop on Android drops the alarm and keeps the request, so a missed reminder is still listed as
+  // scheduled. Scheduling it again fires it now, and replaces an alarm that is merely late.
+  for (const request of plan.dueRequests) {
+    const hasSameId = ({ id }: NotificationContent): boolean => id === request.id;
+    if (scheduled.some(hasSameId) && !delivered.some(hasSameId))
+      await notifications.scheduleNotification(request);
+  }
 }

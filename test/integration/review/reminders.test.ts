@@ -46,9 +46,9 @@ test('of 500 reminders the nearest 60 are scheduled, and each is delivered in it
     times.toReversed().map((reminderAt) => ({ reminderAt })),
   );
 
-  for (let start = 0; start < times.length; start += 50) {
+  for (let startIndex = 0; startIndex < times.length; startIndex += 50) {
     await reconcileNotifications(context);
-    expect(getReminderTimes()).toEqual(times.slice(start, start + 60));
+    expect(getReminderTimes()).toEqual(times.slice(startIndex, startIndex + 60));
     expect(getScheduled('daily')).toHaveLength(1);
     context.clock.advanceTime(50 * MINUTE_MS);
   }
@@ -102,6 +102,27 @@ test('a due reminder that the system has not delivered yet is not cancelled', as
   );
 
   expect(getReminderTimes()).toEqual([now + MINUTE_MS]);
+});
+
+test('a reminder that came due during a force stop is scheduled again at launch', async () => {
+  await seedFindings(context, [{ reminderAt: now + MINUTE_MS }]);
+  await reconcileNotifications(context);
+  const scheduling = jest.spyOn(context.notifications, 'scheduleNotification');
+
+  await reconcileNotifications(
+    { ...context, clock: { getTime: () => now + HOUR_MS } },
+    { reschedulesAll: true },
+  );
+
+  expect(scheduling).toHaveBeenCalledWith(expect.objectContaining({ body: '#1 Note 1 · Plot 14 handover' }));
+});
+
+test('a delivered reminder does not fire again at launch', async () => {
+  await seedDeliveredAndScheduled();
+
+  await reconcileNotifications(context, { reschedulesAll: true });
+
+  expect(getReminderTimes()).toEqual([now + HOUR_MS]);
 });
 
 test('turning App Lock on removes finding text from scheduled and delivered notifications', async () => {
