@@ -29,7 +29,6 @@ import { InboxRow } from './InboxRow';
 export function InboxScreen(): ReactElement {
   const { limit, loadNextPage } = usePageLimit();
   const query = useInboxFindings(limit);
-  const findings = query.data ?? [];
   const listItems = useListItems();
   const openFinding = useOpenFinding();
   const { markReviewed } = useUndoableEdit();
@@ -52,48 +51,48 @@ export function InboxScreen(): ReactElement {
         <LargeTitleHeader
           title="Inbox"
           right={
-            findings.length > 0 && (
+            Boolean(query.data?.length) && (
               <Button label="Select" variant="ghost" onPress={selection.startSelection} />
             )
           }
         />
       )}
-      <CardList
-        data={findings}
-        keyExtractor={(finding) => finding.id}
-        ListHeaderComponent={selection.isActive ? null : <DailyReviewCard />}
-        ListEmptyComponent={
-          <View style={styles.empty}>
-            <QueryBoundary query={query} errorMessage="Couldn’t load the Inbox.">
-              {() => (
+      <QueryBoundary query={query} errorMessage="Couldn’t load the Inbox.">
+        {(findings) => (
+          <CardList
+            data={findings}
+            keyExtractor={(finding) => finding.id}
+            ListHeaderComponent={selection.isActive ? null : <DailyReviewCard />}
+            ListEmptyComponent={
+              <View style={styles.empty}>
                 <EmptyState
                   icon={CircleCheck}
                   tone="done"
                   message="All caught up."
                   detail="Findings that need a second look will wait for you here."
                 />
-              )}
-            </QueryBoundary>
-          </View>
-        }
-        onEndReached={() => loadNextPage(findings.length)}
-        renderItem={({ item, index }) => (
-          <>
-            {item.visitId !== findings[index - 1]?.visitId && (
-              <SectionLabel style={styles.visitName}>{item.visitName}</SectionLabel>
+              </View>
+            }
+            onEndReached={() => loadNextPage(findings.length)}
+            renderItem={({ item, index }) => (
+              <>
+                {item.visitId !== findings[index - 1]?.visitId && (
+                  <SectionLabel style={styles.visitName}>{item.visitName}</SectionLabel>
+                )}
+                <InboxRow
+                  finding={item}
+                  listItems={listItems}
+                  isSelected={selection.getIsSelected(item.id)}
+                  onOpen={openFinding}
+                  onToggle={selection.toggleFinding}
+                  onMarkReviewed={markReviewed}
+                  onPickField={setPickerTarget}
+                />
+              </>
             )}
-            <InboxRow
-              finding={item}
-              listItems={listItems}
-              isSelected={selection.getIsSelected(item.id)}
-              onOpen={openFinding}
-              onToggle={selection.toggleFinding}
-              onMarkReviewed={markReviewed}
-              onPickField={setPickerTarget}
-            />
-          </>
+          />
         )}
-      />
+      </QueryBoundary>
       {pickerTarget && <FindingFieldSheet {...pickerTarget} onClose={() => setPickerTarget(null)} />}
     </Screen>
   );

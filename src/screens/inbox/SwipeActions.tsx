@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Check from 'lucide-react-native/icons/check';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Swipeable, {
   SwipeDirection,
@@ -48,17 +48,26 @@ interface SwipeActionsProps {
 export function SwipeActions(props: SwipeActionsProps): ReactElement {
   const { findingId, isEnabled, onSwipingChange, onMarkReviewed, onOpen, children } = props;
   const swipeable = useRef<SwipeableMethods>(null);
+  const isOpen = useRef(false);
 
-  // The list recycles this row for the next finding while it is still displaced.
-  useEffect(() => {
+  // The list recycles this row for another finding while it is still open.
+  useLayoutEffect(() => {
     swipeable.current?.reset();
+    // `reset` leaves the tap-to-close gesture enabled, which on a phone would cancel every press of the row.
+    if (isOpen.current) swipeable.current?.close();
   }, [findingId]);
 
   function endSwipe(): void {
     setTimeout(() => onSwipingChange(false));
   }
 
+  function handleClose(): void {
+    isOpen.current = false;
+    endSwipe();
+  }
+
   function handleRelease(direction: SwipeDirection): void {
+    isOpen.current = true;
     endSwipe();
     if (direction === SwipeDirection.RIGHT) onMarkReviewed();
     else onOpen();
@@ -74,7 +83,7 @@ export function SwipeActions(props: SwipeActionsProps): ReactElement {
       renderRightActions={renderOpenPanel}
       onSwipeableOpenStartDrag={() => onSwipingChange(true)}
       onSwipeableWillOpen={handleRelease}
-      onSwipeableWillClose={endSwipe}
+      onSwipeableWillClose={handleClose}
       onSwipeableOpen={() => swipeable.current?.close()}
       containerStyle={styles.container}
     >

@@ -62,6 +62,20 @@ describe('Inbox', () => {
   });
 });
 
+test('Try again after a failed read shows the Inbox with its daily review', async () => {
+  await renderApp({ context });
+  await screen.findByLabelText('Inbox, 2 to review');
+  context.disk.setDatabaseReadCondition('failing');
+  navigateTo('Tabs', { screen: 'Inbox' });
+  await screen.findByText('Couldn’t load the Inbox.');
+
+  context.disk.setDatabaseReadCondition('normal');
+  await pressLabel('Try again');
+
+  expect(await screen.findByLabelText('Start daily review')).toBeOnTheScreen();
+  context.takeLoggedErrors();
+});
+
 test('a selection in a visit leaves out the findings that a search hides', async () => {
   await openScreen('VisitDetail', { visitId: VISIT_ID });
   fireEvent(await screen.findByLabelText(/^#1 /), 'longPress');
