@@ -2,6 +2,7 @@ import { unzipSync, Zip, ZipPassThrough } from 'fflate';
 
 import type { ArchiveEntry, Archiver } from '../../src/platform/Archiver';
 import type { FileStore } from '../../src/platform/FileStore';
+import { assertNotAborted } from '../../src/services/background/forEachYielding';
 
 const WRITE_BUFFER_BYTES = 8 * 1024 * 1024;
 
@@ -13,10 +14,6 @@ async function listFiles(fileStore: FileStore, directory: string): Promise<strin
     paths.push(...(isDirectory ? await listFiles(fileStore, path) : [path]));
   }
   return paths;
-}
-
-function assertNotAborted(signal: AbortSignal): void {
-  if (signal.aborted) throw new Error('Operation cancelled');
 }
 
 function createBufferedWriter(fileStore: FileStore, path: string) {

@@ -21,8 +21,8 @@ export interface BackupStatus {
  */
 export function isBackupDue({ lastBackupAt, firstWorkAt, lastWorkAt }: BackupStatus, now: number): boolean {
   if (firstWorkAt === null || lastWorkAt === null) return false;
-  const exposureMs = lastBackupAt === null ? now - firstWorkAt : lastWorkAt - lastBackupAt;
-  return exposureMs > LIMITS.backupPromptDays * millisecondsInDay;
+  const unsavedPeriodMs = lastBackupAt === null ? now - firstWorkAt : lastWorkAt - lastBackupAt;
+  return unsavedPeriodMs > LIMITS.backupPromptDays * millisecondsInDay;
 }
 
 /** "Never", "Today", "Yesterday" or "3 days ago". */

@@ -4,11 +4,11 @@ import type { RecordSet } from './format';
 
 /** Returns `records` with their media paths mapped by `newPaths`. A changed record advances by 1 ms for sync. */
 export function renameMedia(records: RecordSet, newPaths: ReadonlyMap<string, string>): RecordSet {
-  function renameFile<File extends Pick<ImageFile, 'filePath'>>(file: File): File {
+  function renameFile<Media extends Pick<ImageFile, 'filePath'>>(file: Media): Media {
     return { ...file, filePath: newPaths.get(file.filePath) ?? file.filePath };
   }
 
-  function mapAffected<Owner extends Photo | VoiceNote | ReportProfile>(
+  function renameOwnedFiles<Owner extends Photo | VoiceNote | ReportProfile>(
     owners: Owner[],
     rename: (owner: Owner) => Owner,
   ): Owner[] {
@@ -21,9 +21,9 @@ export function renameMedia(records: RecordSet, newPaths: ReadonlyMap<string, st
 
   return {
     ...records,
-    photo: mapAffected(records.photo, renameFile),
-    voiceNote: mapAffected(records.voiceNote, renameFile),
-    reportProfile: mapAffected(records.reportProfile, (profile) => ({
+    photo: renameOwnedFiles(records.photo, renameFile),
+    voiceNote: renameOwnedFiles(records.voiceNote, renameFile),
+    reportProfile: renameOwnedFiles(records.reportProfile, (profile) => ({
       ...profile,
       logo: profile.logo && renameFile(profile.logo),
       signature: profile.signature && renameFile(profile.signature),

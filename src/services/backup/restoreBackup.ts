@@ -17,18 +17,23 @@ export interface RestoreResult {
   wasSyncOn: boolean;
 }
 
+/** Keeps the directory and the extension. */
+function replaceBaseName(path: string, baseName: string): string {
+  return path.replace(/[^/]*?(\.\w+)?$/, `${baseName}$1`);
+}
+
 /**
  * Moves a staged file into the media directory, and returns its path there. An existing file is never
  * replaced, because the current records need it until the commit: other content gets a new name.
  */
-async function moveFileIn(
+async function moveStagedFile(
   { createId, fileStore }: ServiceContext,
   rootPrefix: string,
   file: BackupFile,
 ): Promise<string> {
   const existingDigest = await getFileDigest(fileStore, file.path);
   if (isSameDigest(existingDigest, file)) return file.path;
-  const path = existingDigest === null ? file.path : file.path.replace(/[^/]*?(\.\w+)?$/, `${createId()}$1`);
+  const path = existingDigest === null ? file.path : replaceBaseName(file.path, createId());
   await fileStore.moveFile(rootPrefix + getEntryPath(file.path), path);
   return path;
 }
@@ -52,7 +57,7 @@ export function restoreBackup(
       await forEachYielding(
         manifest.files,
         async (file) => {
-          const path = await moveFileIn(context, rootPrefix, file);
+          const path = await moveStagedFile(context, rootPrefix, file);
           restoredPaths.push(path);
           if (path !== file.path) newPaths.set(file.path, path);
         },

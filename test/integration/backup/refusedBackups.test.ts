@@ -46,7 +46,7 @@ function getPhotoEntryPath(): string {
   return Object.keys(entries).find((path) => path.startsWith('photos/')) ?? '';
 }
 
-function patchAll<Record extends object>(records: Record[], changes: Partial<Record>): void {
+function patchAll<Row extends object>(records: Row[], changes: Partial<Row>): void {
   for (const record of records) Object.assign(record, changes);
 }
 
