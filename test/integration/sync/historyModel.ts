@@ -45,9 +45,14 @@ export function createHistoryModel(): HistoryModel {
         const isRestore = restorableKeys.has(key) && base.label === DELETED;
         return drift > 0 && drift <= MAX_AUTOMATIC_DRIFT_MS && (base.label === label || isRestore);
       });
-      if (versions.some((version) => version.updatedAt === updatedAt && version.label === label)) return true;
-      if (isAutomatic) addVersion(key, { label, updatedAt, deviceId: null });
-      return isAutomatic;
+      const matches = versions.filter(
+        (version) => version.updatedAt === updatedAt && version.label === label,
+      );
+      // An automatic write can look the same as a user's write from a phone whose clock is behind.
+      if (isAutomatic && matches.every((version) => version.deviceId !== null)) {
+        addVersion(key, { label, updatedAt, deviceId: null });
+      }
+      return isAutomatic || matches.length > 0;
     },
     allowAutomaticRestore(key) {
       restorableKeys.add(key);
