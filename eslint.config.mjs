@@ -110,9 +110,13 @@ export default defineConfig(
   restrictImports('src/**/*.{ts,tsx}', [DEVICE_CODE, SQL]),
   restrictImports('src/components/**/*.{ts,tsx}', [DEVICE_CODE, SQL, forbidDirectories(['screens'])]),
   restrictImports('src/{hooks,store}/**/*.{ts,tsx}', [DEVICE_CODE, SQL, forbidDirectories(['screens'])]),
-  restrictImports('src/services/**/*.ts', [DEVICE_CODE, SQL, REACT, forbidDirectories(UI_LAYERS)]),
-  restrictImports('src/db/**/*.ts', [DEVICE_CODE, REACT, forbidDirectories([...UI_LAYERS, 'services'])]),
-  restrictImports('src/platform/*.ts', [
+  restrictImports('src/services/**/*.{ts,tsx}', [DEVICE_CODE, SQL, REACT, forbidDirectories(UI_LAYERS)]),
+  restrictImports('src/db/**/*.{ts,tsx}', [
+    DEVICE_CODE,
+    REACT,
+    forbidDirectories([...UI_LAYERS, 'services']),
+  ]),
+  restrictImports('src/platform/*.{ts,tsx}', [
     DEVICE_CODE,
     SQL,
     REACT,
@@ -122,7 +126,7 @@ export default defineConfig(
     SQL,
     forbidDirectories(['screens', 'services', 'db']),
   ]),
-  restrictImports('src/{domain,constants}/**/*.ts', [
+  restrictImports('src/{domain,constants}/**/*.{ts,tsx}', [
     DEVICE_CODE,
     SQL,
     REACT,
