@@ -12,14 +12,14 @@ interface PhotoLinksProps {
   photos: readonly FindingPhoto[];
   /** Names each link for a screen reader: "Open <noun> 1". */
   noun: string;
-  /** Shown after the photos. */
+  /** Shown after the photos, when there are any. */
   children?: ReactNode;
 }
 
 /** A row of thumbnails. Each opens the viewer, where the photo can be marked up or removed. */
 export function PhotoLinks({ photos, noun, children }: PhotoLinksProps): ReactElement | null {
   const navigation = useAppNavigation();
-  if (photos.length === 0 && children === undefined) return null;
+  if (photos.length === 0) return null;
   return (
     <View style={styles.photos}>
       {photos.map((photo, index) => (

@@ -1,13 +1,18 @@
+import Camera from 'lucide-react-native/icons/camera';
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/ui/Button';
 import { ButtonRow } from '../../components/ui/ButtonRow';
 import { Footer } from '../../components/ui/Footer';
+import { IconButton } from '../../components/ui/IconButton';
+import { spacing } from '../../constants/theme';
 import type { WalkItem } from '../../db/queries/reinspectionResults';
 import { hasErrorCode } from '../../domain/errors';
 import { OUTCOME_LABELS } from '../../domain/reinspection';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePageTurn } from '../../hooks/usePageTurn';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useServiceMutation } from '../../hooks/useServiceMutation';
@@ -22,6 +27,7 @@ interface OutcomeFooterProps {
 }
 
 export function OutcomeFooter({ item, nextResultId, onShowResult }: OutcomeFooterProps): ReactElement {
+  const navigation = useAppNavigation();
   const { haptics } = useServiceContext();
   const { showToast } = useToast();
   const [isAskingForStatus, setIsAskingForStatus] = useState(false);
@@ -80,12 +86,26 @@ export function OutcomeFooter({ item, nextResultId, onShowResult }: OutcomeFoote
           onPress={() => submitAnswer({ outcome: 'notFixed' })}
         />
       </ButtonRow>
-      <Button
-        label="Fixed"
-        icon={Check}
-        disabled={disabled}
-        onPress={() => submitAnswer({ outcome: 'fixed' })}
-      />
+      <View style={styles.mainRow}>
+        <IconButton
+          label="Add today’s photo"
+          icon={Camera}
+          variant="accent"
+          onPress={() =>
+            navigation.navigate('AddPhoto', {
+              findingId: item.findingId,
+              reinspectionResultId: item.resultId,
+            })
+          }
+        />
+        <Button
+          label="Fixed"
+          icon={Check}
+          disabled={disabled}
+          onPress={() => submitAnswer({ outcome: 'fixed' })}
+          style={styles.fixedButton}
+        />
+      </View>
       {isAskingForStatus && (
         <DoneStatusSheet
           onSelect={(doneStatusId) => submitAnswer({ outcome: 'fixed', doneStatusId })}
@@ -95,3 +115,8 @@ export function OutcomeFooter({ item, nextResultId, onShowResult }: OutcomeFoote
     </Footer>
   );
 }
+
+const styles = StyleSheet.create({
+  mainRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  fixedButton: { flex: 1 },
+});

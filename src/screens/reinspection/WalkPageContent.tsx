@@ -1,4 +1,3 @@
-import Camera from 'lucide-react-native/icons/camera';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -6,14 +5,12 @@ import { FindingPageCard } from '../../components/findings/FindingPageCard';
 import { OutcomeBadge } from '../../components/reinspection/OutcomeBadge';
 import { PhotoLinks } from '../../components/reinspection/PhotoLinks';
 import { AppText } from '../../components/ui/AppText';
-import { Button } from '../../components/ui/Button';
 import { QueryBoundary } from '../../components/ui/QueryBoundary';
 import { ScrollBody } from '../../components/ui/ScrollBody';
 import { TextField } from '../../components/ui/TextField';
 import { sizes } from '../../constants/theme';
 import type { WalkItem } from '../../db/queries/reinspectionResults';
 import { OUTCOME_LABELS } from '../../domain/reinspection';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAutosavedText } from '../../hooks/useAutosavedText';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useWalkPage, type WalkPage } from '../../hooks/useReinspection';
@@ -28,8 +25,7 @@ export function WalkPageContent({ item }: { item: WalkItem }): ReactElement {
 }
 
 function LoadedPage({ item, page }: { item: WalkItem; page: WalkPage }): ReactElement {
-  const { resultId, findingId } = item;
-  const navigation = useAppNavigation();
+  const { resultId } = item;
   const { formatShortDate } = useDateFormat();
   const storedNote = page.history.find(({ id }) => id === resultId)?.note ?? '';
   const note = useAutosavedText(storedNote, (context, text) => editResultNote(context, resultId, text));
@@ -43,6 +39,11 @@ function LoadedPage({ item, page }: { item: WalkItem; page: WalkPage }): ReactEl
 
   return (
     <ScrollBody>
+      <PhotoLinks noun="re-inspection photo" photos={resultPhotos}>
+        <AppText variant="captionBold" color="textSecondary">
+          Added on this visit
+        </AppText>
+      </PhotoLinks>
       <FindingPageCard
         finding={{ ...page.finding, firstPhoto }}
         badges={<OutcomeBadge outcome={item.outcome} />}
@@ -55,14 +56,6 @@ function LoadedPage({ item, page }: { item: WalkItem; page: WalkPage }): ReactEl
         )}
         <PhotoLinks noun="other earlier photo" photos={otherEarlierPhotos} />
       </FindingPageCard>
-      <PhotoLinks noun="re-inspection photo" photos={resultPhotos}>
-        <Button
-          label="Add today’s photo"
-          icon={Camera}
-          variant="ghost"
-          onPress={() => navigation.navigate('AddPhoto', { findingId, reinspectionResultId: resultId })}
-        />
-      </PhotoLinks>
       <TextField
         label="Today’s note"
         isLabelHidden

@@ -35,7 +35,6 @@ export const SCREENSHOTS: ScreenshotEntry[] = [
       await pressButton(page, 'Add today’s photo');
       await pressButton(page, 'Take photo');
       await page.getByRole('button', { name: 'Open re-inspection photo 1' }).waitFor();
-      await page.getByLabel('Today’s note').fill('Trap replaced and tested.');
     },
   },
   { name: 'walk-long-text', scenario: 'long-text', runSteps: (page) => startWalk(page, 'long') },
