@@ -1,9 +1,10 @@
 import { getFindingTitle } from '../findingSummary';
 import { formatShortDate, formatTime, type DateLocale } from '../formatDates';
 import type { AnnotatedPhoto } from '../records';
+import { OUTCOME_LABELS, type VisitOutcome } from '../reinspection';
 import { toPrintableText } from './printableText';
 import type { ReportBadge, ReportFinding, ReportImage, ReportParagraph, ReportPhoto } from './reportModel';
-import { getOutcome, type ReportSource, type SourceFinding, type VisitOutcome } from './reportSource';
+import { getOutcome, type ReportSource, type SourceFinding } from './reportSource';
 
 export interface BuildOptions {
   locale: DateLocale;
@@ -12,10 +13,10 @@ export interface BuildOptions {
 }
 
 export const OUTCOME_BADGES: Record<VisitOutcome, ReportBadge> = {
-  fixed: { label: 'Fixed', tone: 'done' },
-  notFixed: { label: 'Not fixed', tone: 'critical' },
-  pending: { label: 'Not checked', tone: 'open' },
-  new: { label: 'New', tone: 'info' },
+  fixed: { label: OUTCOME_LABELS.fixed, tone: 'done' },
+  notFixed: { label: OUTCOME_LABELS.notFixed, tone: 'critical' },
+  pending: { label: OUTCOME_LABELS.pending, tone: 'open' },
+  new: { label: OUTCOME_LABELS.new, tone: 'info' },
 };
 
 const CRITICAL_BADGE: ReportBadge = { label: 'Critical', tone: 'critical' };

@@ -8,6 +8,7 @@ import type {
   ReportProfile,
   Visit,
 } from '../records';
+import type { VisitOutcome } from '../reinspection';
 import type { ReportRequest } from './reportRequest';
 import { isInAnySection, type SectionFlags } from './sections';
 
@@ -57,8 +58,6 @@ export function compareFindings(first: SourceFinding, second: SourceFinding): nu
     first.sequenceNumber - second.sequenceNumber
   );
 }
-
-export type VisitOutcome = ReinspectionResult['outcome'] | 'new';
 
 /** Returns what the re-inspection `visitId` found of a finding that belongs to it. */
 export function getOutcome({ results }: SourceFinding, visitId: string): VisitOutcome {

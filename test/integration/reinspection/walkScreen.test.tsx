@@ -87,6 +87,18 @@ test('today’s photo is not shown as the earlier one', async () => {
   expect(screen.queryByRole('button', { name: 'Open photo' })).toBeNull();
 });
 
+test('today’s photo opens in Annotate', async () => {
+  await openWalk({ photoCount: 1 });
+  await pressButton('Add today’s photo');
+  await pressButton('Take photo');
+  await pressButton('Open re-inspection photo 1');
+  await screen.findByText('Photo 2 of 2');
+
+  await pressButton('Mark up');
+
+  expect(await screen.findByRole('radio', { name: 'Arrow' })).toBeOnTheScreen();
+});
+
 test('Visit Detail gives the outcome of each carried finding, and marks a new one', async () => {
   const { context, visit } = await openWalk();
   await pressButton('Not fixed');
