@@ -156,6 +156,13 @@ describe('done statuses', () => {
     'Complete the sealant',
     'builder says it is fixed',
     'nie fixed',
+    'Flashing now fixed, water coming in at the chimney',
+    'gutter now fixed downpipe is hanging off',
+    'Alarm now fixed and it chirps',
+    'first coat completed second to follow',
+    '3 out of 4 now fixed',
+    'According to the builder it is signed off',
+    'Hopefully now fixed',
     'Hinge now fixed. Door still binds on the frame.',
     'Tap now fixed. New one drips.',
     'leak now fixed ceiling to be redecorated',
@@ -192,10 +199,18 @@ describe('done statuses', () => {
     'fixed, no further leaks',
     'Now fixed. No longer leaking.',
     'Has been repaired',
+    'Fan repaired and tested, all good',
+    'Signed off: kitchen tap',
+    'Tap fixed. No further action.',
     'Repaired by the roofer yesterday. Looks good.',
     'hinge to be oiled\nsigned off',
   ])('%j is done', (text) => {
     expect(matchListItems(text, items).statusId).toBe('Done');
+  });
+
+  test('the names of other items may follow a done status', () => {
+    const otherItems = [buildListItem('area', 'Kitchen'), buildListItem('owner', 'Plumber')];
+    expect(matchListItems('Tap fixed, kitchen, plumber', [...items, ...otherItems]).statusId).toBe('Done');
   });
 
   test('negation does not affect a status that is not done', () => {

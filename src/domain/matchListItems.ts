@@ -18,13 +18,24 @@ function findHits(tokens: readonly Token[], { itemsByKey, maxKeyLength }: Phrase
       key += tokens[index]?.key ?? '';
       const items = itemsByKey.get(key);
       if (!items) continue;
-      for (const item of items) {
-        if (item.isDone && isOutstanding(tokens, startIndex, index + 1)) continue;
-        hits.push({ item, startIndex, tokenCount: index + 1 - startIndex });
-      }
+      for (const item of items) hits.push({ item, startIndex, tokenCount: index + 1 - startIndex });
     }
   }
   return hits;
+}
+
+function getTokenIndexes({ startIndex, tokenCount }: Hit): number[] {
+  return Array.from({ length: tokenCount }, (_, offset) => startIndex + offset);
+}
+
+/** Drops each hit of a done status that the note negates or defers. */
+function omitOutstandingHits(hits: readonly Hit[], tokens: readonly Token[]): readonly Hit[] {
+  if (!hits.some(({ item }) => item.isDone)) return hits;
+  const hitIndexes = new Set(hits.flatMap(getTokenIndexes));
+  return hits.filter(
+    ({ item, startIndex, tokenCount }) =>
+      !item.isDone || !isOutstanding(tokens, startIndex, startIndex + tokenCount, hitIndexes),
+  );
 }
 
 /** Returns the IDs of the items with the most `hits`. A longer phrase takes its words from a shorter one. */
@@ -32,8 +43,9 @@ function getTopScorers(hits: readonly Hit[]): string[] {
   const claimLengthByTokenIndex = new Map<number, number>();
   const scoreById = new Map<string, number>();
   let topScore = 0;
-  for (const { item, startIndex, tokenCount } of [...hits].sort((a, b) => b.tokenCount - a.tokenCount)) {
-    const tokenIndexes = Array.from({ length: tokenCount }, (_, offset) => startIndex + offset);
+  for (const hit of [...hits].sort((a, b) => b.tokenCount - a.tokenCount)) {
+    const { item, tokenCount } = hit;
+    const tokenIndexes = getTokenIndexes(hit);
     if (tokenIndexes.some((index) => (claimLengthByTokenIndex.get(index) ?? 0) > tokenCount)) continue;
     for (const index of tokenIndexes) claimLengthByTokenIndex.set(index, tokenCount);
     const score = (scoreById.get(item.id) ?? 0) + 1;
@@ -48,7 +60,8 @@ export function findTopListItems(
   text: string,
   listItems: readonly MatchableItem[],
 ): Record<ListKind, string[]> {
-  const hits = findHits(tokenizeText(text), getPhraseIndex(listItems));
+  const tokens = tokenizeText(text);
+  const hits = omitOutstandingHits(findHits(tokens, getPhraseIndex(listItems)), tokens);
   const scoreKind = (kind: ListKind): string[] => getTopScorers(hits.filter((hit) => hit.item.kind === kind));
   return {
     area: scoreKind('area'),

@@ -49,7 +49,8 @@ export const SIGNED_OFF: TemplateItem = {
     listItemColors.green,
     `closed out, now fixed, now repaired, now replaced, now resolved, now rectified, now corrected,
     now complete, now completed, now done, now made good, since been fixed, since been repaired,
-    since been replaced, checked and accepted, corrected on the spot, fixed on the spot, no further action`,
+    since been replaced, now been fixed, now been repaired, now been replaced, now been corrected,
+    checked and accepted, corrected on the spot, fixed on the spot, no further action`,
   ),
   isDone: true,
 };

@@ -20,7 +20,8 @@ export const DEFERRALS = createWordSet(`
   gonna gotta ill itll theyll tb tbc due expect expected supposed scheduled if unless whether
   half partly partial partially almost nearly mostly most some only temporarily temp previously
   says said states stated told tells reckons thinks claims claimed advises supposedly apparently allegedly
-  reportedly
+  reportedly say believes believed according per hopefully probably maybe appears seems temporary nowhere
+  ask chase who why shows
 `);
 
 /** Cancel an earlier phrase of their own clause: "fixed incorrectly", "completed tomorrow". */
@@ -34,12 +35,20 @@ export const QUALIFIERS = createWordSet(`
 export const REOPENINGS = createWordSet(`
   but except apart however although though still yet pending subject awaiting no not isnt arent doesnt wont
   cant cannot unable need needs require requires must should be remain remains remaining outstanding again
-  reappeared recurred returned worse leaks leaking drips dripping binds sticks
+  reappeared recurred returned worse leaks leaking drips dripping binds sticks follow
 `);
 
 /** "No" with one of these confirms completion: "no further leaks", "no issues". */
 export const ALL_CLEAR_WORDS = createWordSet(`
   further more longer action issue issues defect defects problem problems fault faults leak leaks drips
+`);
+
+/** All that may follow a claim of completion in a later clause: "and tested", "all good", "no further action". */
+export const CONFIRMATIONS = createWordSet(`
+  and all now it is was has been looks works working good fine ok okay well properly correctly great happy
+  satisfactory acceptable accepted approved passed checked tested verified confirmed inspected witnessed dry
+  clean signed off closed out done fixed complete completed repaired replaced resolved required needed
+  thanks today yesterday on site see photo photos attached
 `);
 
 export const DEADLINES = createWordSet('monday tuesday wednesday thursday friday saturday sunday end');

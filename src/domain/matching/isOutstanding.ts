@@ -1,5 +1,6 @@
 import {
   ALL_CLEAR_WORDS,
+  CONFIRMATIONS,
   DEADLINES,
   DEFERRALS,
   DETERMINERS,
@@ -35,11 +36,12 @@ function startsQuestionOrRequest(tokens: readonly Token[], index: number): boole
   return PRESENT_AUXILIARIES.has(word) && !PREDICATE_STARTS.has(nextWord);
 }
 
-/** "80 percent" and "2 of". */
+/** "80 percent", "2 of" and "2 out of". */
 function endsFraction(tokens: readonly Token[], index: number): boolean {
   const word = getWord(tokens, index);
   const previousWord = getWord(tokens, index - 1);
-  return word === 'percent' ? previousWord !== '100' : word === 'of' && /^\d+$/.test(previousWord);
+  if (word === 'percent') return previousWord !== '100';
+  return word === 'of' && /^\d+$/.test(previousWord === 'out' ? getWord(tokens, index - 2) : previousWord);
 }
 
 function isCancelledBefore(tokens: readonly Token[], startIndex: number): boolean {
@@ -84,6 +86,28 @@ function isCancelledAfter(tokens: readonly Token[], endIndex: number): boolean {
   return false;
 }
 
+/**
+ * Returns whether a later statement does more than confirm the phrase. No word list covers all the ways to
+ * describe a further defect ("now fixed, water coming in"), so any word outside `hitIndexes` and
+ * `CONFIRMATIONS` counts as one.
+ */
+function hasFurtherStatement(
+  tokens: readonly Token[],
+  endIndex: number,
+  hitIndexes: ReadonlySet<number>,
+): boolean {
+  let isSameStatement = true;
+  return tokens.slice(endIndex, endIndex + MAX_SCAN_TOKENS).some(({ word }, offset) => {
+    const index = endIndex + offset;
+    // Dictation has no punctuation, so "and" or a new verb also starts a statement.
+    if (startsClause(tokens, index) || word === 'and' || PRESENT_AUXILIARIES.has(word))
+      isSameStatement = false;
+    return (
+      !isSameStatement && !hitIndexes.has(index) && !CONFIRMATIONS.has(word) && !isInAllClear(tokens, index)
+    );
+  });
+}
+
 /** "Decorator to complete", "complete the sealant" and "now complete the sealant". */
 function isCommand(tokens: readonly Token[], startIndex: number, endIndex: number): boolean {
   const hasObject = !startsClause(tokens, endIndex) && endIndex < tokens.length;
@@ -110,6 +134,7 @@ function spansClauses(tokens: readonly Token[], startIndex: number, endIndex: nu
 /**
  * Returns whether the note negates, defers or questions the phrase `tokens[startIndex..endIndex)`. A doubtful
  * case counts as outstanding: a missed done status costs a tap, and a wrong one hides open work from a client.
+ * `hitIndexes` holds the indexes of the tokens that match any list item.
  *
  * | Note                          | "fixed" is outstanding |
  * |-------------------------------|------------------------|
@@ -121,11 +146,18 @@ function spansClauses(tokens: readonly Token[], startIndex: number, endIndex: nu
  * | fixed. Door still binds       | true                   |
  * | fixed?                        | true                   |
  */
-export function isOutstanding(tokens: readonly Token[], startIndex: number, endIndex: number): boolean {
+export function isOutstanding(
+  tokens: readonly Token[],
+  startIndex: number,
+  endIndex: number,
+  hitIndexes: ReadonlySet<number>,
+): boolean {
   return (
     spansClauses(tokens, startIndex, endIndex) ||
     isCancelledBefore(tokens, startIndex) ||
     isCancelledAfter(tokens, endIndex) ||
-    isCommand(tokens, startIndex, endIndex)
+    isCommand(tokens, startIndex, endIndex) ||
+    // A phrase that starts the note labels what follows: "Signed off: kitchen tap".
+    (startIndex > 0 && hasFurtherStatement(tokens, endIndex, hitIndexes))
   );
 }
