@@ -49,10 +49,11 @@ async function createFixture() {
   const sourceState = await readState(source);
   const archivePath = await exportBackupFile(source);
   const target = await createTestContext();
+  await captureFinding(target, { photos: 1 });
+  let oldState = await readState(target);
 
   /** Each case starts with something that the backup lacks, so that a restore is visible. */
   async function expectWholeOrRefused(path: string, getExpectedRecords: () => RecordSet): Promise<void> {
-    const oldState = await readState(target);
     if (!(await isAccepted(restoreBackupFile(target, path)))) {
       expect(await readState(target)).toEqual(oldState);
       return;
@@ -69,9 +70,9 @@ async function createFixture() {
     };
     expect(await readState(target)).toEqual(expectedState);
     await createVisit(target, { name: 'Current work' });
+    oldState = await readState(target);
   }
 
-  await captureFinding(target, { photos: 1 });
   return {
     archivePath,
     entries: readEntries(archivePath),

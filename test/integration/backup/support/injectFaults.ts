@@ -83,6 +83,10 @@ export async function injectFaults(
   mode: FaultMode,
   action: Action,
 ): Promise<{ outcomes: Outcome[]; newState: State }> {
+  // Otherwise every run copies and checkpoints the log of all the migrations.
+  await template.database.read((connection) =>
+    connection.executeStatement('pragma wal_checkpoint(truncate)', []),
+  );
   const outcomes: Outcome[] = [];
   for (;;) {
     const outcome = await runWithFault(template, action, mode, outcomes.length);
