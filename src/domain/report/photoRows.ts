@@ -83,3 +83,10 @@ export function arrangePhotoRows(
     };
   });
 }
+
+/** Returns `row` with its photos `pixels` lower, in proportion. */
+export function shrinkPhotoRow(row: PhotoRow, pixels: number): PhotoRow {
+  if (pixels === 0) return row;
+  const height = row.height - pixels;
+  return { ...row, height, cells: row.cells.map(({ photo, width }) => createCell(photo, { width, height })) };
+}

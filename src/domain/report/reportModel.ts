@@ -91,11 +91,20 @@ export interface Report {
 export const REPORT_LABELS = {
   summary: 'Summary',
   overview: 'Findings at a glance',
-  overviewColumns: ['No.', 'Area', 'Finding', 'Owner', 'Due', 'Status'],
+  overviewColumns: {
+    number: 'No.',
+    area: 'Area',
+    title: 'Finding',
+    owner: 'Owner',
+    due: 'Due',
+    status: 'Status',
+  },
   emptySection: 'None',
   signOff: 'Signed',
   footer: 'Snagwren',
 } as const;
+
+export type OverviewField = keyof typeof REPORT_LABELS.overviewColumns;
 
 export function describeMissingImage(description: string): string {
   return `${description} is missing.`;

@@ -1,7 +1,12 @@
 /** The page geometry and colours that PDF and Word share. */
 import { colors, tones } from '../../constants/theme';
 import type { Size } from '../../domain/markup/geometry';
-import type { ReportTone } from '../../domain/report/reportModel';
+import {
+  REPORT_LABELS,
+  type OverviewField,
+  type ReportFinding,
+  type ReportTone,
+} from '../../domain/report/reportModel';
 import { PAPER_SIZES, type PageMargins, type PaperSize } from '../../platform/Printer';
 
 /** In points. The footer sits in the bottom margin. */
@@ -10,7 +15,6 @@ export const PAGE_MARGINS: PageMargins = { top: 40, right: 40, bottom: 52, left:
 const PIXELS_PER_POINT = 96 / 72;
 /** Room for a finding's title, details and one line of text, and its share of a section bar. */
 const FINDING_TEXT_HEIGHT = 100;
-const MIN_PHOTO_SCALE = 0.75;
 
 export const LOGO_BOUNDS: Size = { width: 180, height: 52 };
 export const SIGNATURE_BOUNDS: Size = { width: 240, height: 72 };
@@ -30,22 +34,39 @@ export function getPhotoRowBounds(paperSize: PaperSize): Size {
   return { width, height: Math.floor(height / 3) - FINDING_TEXT_HEIGHT };
 }
 
-/**
- * Lowers a finding's photos so that it still takes a third of a page with `textHeight` pixels of text. Text
- * that would make them too small leaves them at full size.
- */
-export function shrinkPhotoRowBounds(bounds: Size, textHeight: number): Size {
-  const height = Math.min(bounds.height, bounds.height + FINDING_TEXT_HEIGHT - textHeight);
-  return height >= bounds.height * MIN_PHOTO_SCALE ? { ...bounds, height } : bounds;
-}
-
 export function getToneColors(tone: ReportTone): { text: string; tint: string; stripe: string } {
   const text = colors[tones[tone].foreground];
   return { text, tint: colors[tones[tone].background], stripe: tone === 'open' ? colors.openFill : text };
 }
 
-/** Returns the widths of the overview's columns. The finding's title takes what the others leave. */
-export function getOverviewColumnWidths(contentWidth: number): number[] {
-  const [number, area, owner, due, status] = [50, 100, 96, 60, 118];
-  return [number, area, contentWidth - (number + area + owner + due + status), owner, due, status];
+export interface OverviewColumn {
+  field: OverviewField;
+  label: string;
+  width: number;
+}
+
+/** In print order. The title takes the width that the others leave. */
+const OVERVIEW_WIDTHS: [OverviewField, number | null][] = [
+  ['number', 50],
+  ['area', 108],
+  ['title', null],
+  ['owner', 108],
+  ['due', 60],
+  ['status', 118],
+];
+
+/** Returns the overview's columns, without those that are empty in every row. */
+export function getOverviewColumns(
+  findings: readonly ReportFinding[],
+  contentWidth: number,
+): OverviewColumn[] {
+  const columns = OVERVIEW_WIDTHS.filter(
+    ([field]) => field === 'status' || findings.some((finding) => finding[field] !== ''),
+  );
+  const titleWidth = columns.reduce((remainder, [, width]) => remainder - (width ?? 0), contentWidth);
+  return columns.map(([field, width]) => ({
+    field,
+    label: REPORT_LABELS.overviewColumns[field],
+    width: width ?? titleWidth,
+  }));
 }

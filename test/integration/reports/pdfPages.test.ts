@@ -1,7 +1,7 @@
 import { putRecords } from '../../../src/db/queries/records';
 import { readPdfImages, readPdfPages } from '../../support/readPdf';
 import { buildFinding, generateReportFile, insertFinding } from '../../support/reportFixtures';
-import { createProContext } from './support';
+import { createProContext, DOCUMENT_FORMATS, generateText } from './support';
 
 const FOOTER = / ?Snagwren \d+ \/ \d+$/;
 
@@ -48,7 +48,7 @@ test.each(['a4', 'letter'] as const)(
 
 test('parts are joined with continuous page numbers and no short page at a join', async () => {
   const context = await createProContext();
-  const findings = Array.from({ length: 500 }, (_, index) => buildFinding(context, index + 1));
+  const findings = Array.from({ length: 700 }, (_, index) => buildFinding(context, index + 1));
   await context.database.write((connection) => putRecords(connection, 'finding', findings));
 
   const pages = await readPdfPages(await generateReportFile(context, { sections: ['open'] }));
@@ -62,4 +62,46 @@ test('parts are joined with continuous page numbers and no short page at a join'
     .filter((count) => count > 0);
   expect(findingCounts.reduce((total, count) => total + count)).toBe(findings.length);
   expect(new Set(findingCounts.slice(1, -1)).size).toBe(1);
+});
+
+test('each page of the overview starts with its header, and is filled', async () => {
+  const context = await createProContext();
+  const findings = Array.from({ length: 90 }, (_, index) =>
+    buildFinding(context, index + 1, {
+      text: 'Window sill marked by mortar. '.repeat(1 + (index % 4)).trim(),
+    }),
+  );
+  await context.database.write((connection) => putRecords(connection, 'finding', findings));
+
+  const pages = await readPdfPages(await generateReportFile(context, { sections: ['open'] }));
+
+  const overviewPages = pages.slice(
+    1,
+    pages.findIndex((page) => page.includes('Captured')),
+  );
+  expect(overviewPages.length).toBeGreaterThan(2);
+  for (const page of overviewPages) {
+    expect(page).toMatch(/^No\. Finding Status/);
+    expect(page.match(/#\d+/g)?.length).toBeGreaterThan(18);
+  }
+});
+
+test.each(DOCUMENT_FORMATS)('the %s overview has no column that is empty in every row', async (format) => {
+  const context = await createProContext();
+  await insertFinding(context, 1, { ownerId: 'Plumber' });
+  await insertFinding(context, 2);
+
+  expect(await generateText(context, { format })).toMatch(/No\.\s*Finding\s*Owner\s*Status/);
+});
+
+test('photos shrink so that a third finding fits, and closing empty sections get no page of their own', async () => {
+  const context = await createProContext();
+  for (let index = 0; index < 6; index += 1) {
+    await insertFinding(context, index + 1, { text: 'Title\none\ntwo', photos: createPortraits(1, 120) });
+  }
+
+  const pages = await readPdfPages(await generateReportFile(context, { sections: ['open', 'followUp'] }));
+
+  expect(pages[1]?.match(/Captured/g)).toHaveLength(3);
+  expect(pages.at(-1)).toMatch(/Captured.*Recommended follow-up 0 None/);
 });

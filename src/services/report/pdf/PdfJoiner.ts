@@ -1,4 +1,5 @@
 import {
+  JpegEmbedder,
   PDFContext,
   PDFDocument,
   PDFHexString,
@@ -10,13 +11,19 @@ import {
 
 import { colors } from '../../../constants/theme';
 import { REPORT_LABELS } from '../../../domain/report/reportModel';
-import type { BufferedFile } from '../BufferedFile';
+import type { FileStore } from '../../../platform/FileStore';
+import { createBufferedFile } from '../BufferedFile';
 import { PAGE_MARGINS } from '../pageLayout';
+import type { ReportTask } from '../ReportTask';
 import { createPdfFileWriter } from './PdfFileWriter';
+import { replacePlaceholders } from './photoPlaceholder';
 
 /** Joins printed parts into one file and numbers its pages. Only one part is in memory at a time. */
 export interface PdfJoiner {
-  appendPart(bytes: Uint8Array): Promise<void>;
+  /** Stores the JPEGs unchanged, and returns their references. */
+  appendPhotos(photoPaths: readonly string[], task: ReportTask): Promise<PDFRef[]>;
+  /** `photoRefs` holds the photo for each of the part's placeholders, by its index. */
+  appendPart(partPath: string, photoRefs: readonly PDFRef[], task: ReportTask): Promise<void>;
   finish(metadata: { title: string; author: string | null; createdAt: number }): Promise<void>;
 }
 
@@ -36,7 +43,8 @@ const FOOTER_COLOR = [1, 3, 5]
 /** Helvetica's advances. A page label holds only digits, two spaces and a slash. */
 const DIGIT_WIDTH_EM = 0.556;
 const SEPARATOR_WIDTH_EM = 3 * 0.278;
-const OBJECTS_PER_TICK = 50;
+const OBJECTS_PER_TICK = 150;
+const PHOTOS_PER_BATCH = 10;
 
 /** The footer holds no user text, which a standard font could not encode. */
 function createFooterOperators(pageNumber: number, pageCount: number, pageWidth: number): string {
@@ -50,7 +58,8 @@ function createFooterOperators(pageNumber: number, pageCount: number, pageWidth:
   );
 }
 
-export function createPdfJoiner(file: BufferedFile): PdfJoiner {
+export function createPdfJoiner(fileStore: FileStore, outputPath: string): PdfJoiner {
+  const file = createBufferedFile(fileStore, outputPath);
   const writer = createPdfFileWriter(file);
   const pages: JoinedPage[] = [];
   let context = PDFContext.create();
@@ -60,18 +69,36 @@ export function createPdfJoiner(file: BufferedFile): PdfJoiner {
   );
 
   /** Writes the objects of `context`, then releases them by continuing their numbers in an empty one. */
-  function writeObjects(): void {
+  async function writeObjects(): Promise<void> {
     for (const [ref, object] of context.enumerateIndirectObjects()) writer.writeObject(ref, object);
     const { largestObjectNumber } = context;
     context = PDFContext.create();
     context.largestObjectNumber = largestObjectNumber;
+    await file.flush();
+  }
+
+  async function embedPhoto(photoPath: string): Promise<PDFRef> {
+    // JpegEmbedder reads from the start of the underlying buffer, which a copy has to itself.
+    const embedder = await JpegEmbedder.for(new Uint8Array(await fileStore.readBytes(photoPath)));
+    return embedder.embedIntoContext(context);
   }
 
   return {
-    async appendPart(bytes) {
+    async appendPhotos(photoPaths, task) {
+      const refs: PDFRef[] = [];
+      for (let start = 0; start < photoPaths.length; start += PHOTOS_PER_BATCH) {
+        await task.checkpoint(start / photoPaths.length);
+        refs.push(...(await Promise.all(photoPaths.slice(start, start + PHOTOS_PER_BATCH).map(embedPhoto))));
+        await writeObjects();
+      }
+      return refs;
+    },
+    async appendPart(partPath, photoRefs, task) {
+      const bytes = await fileStore.readBytes(partPath);
       const part = await PDFDocument.load(bytes, { parseSpeed: OBJECTS_PER_TICK, updateMetadata: false });
       const copier = PDFObjectCopier.for(part.context, context);
       for (const sourcePage of part.getPages()) {
+        await task.checkpoint(0);
         const page = copier.copy(sourcePage.node);
         const footerRef = context.nextRef();
         page.setParent(pageTreeRef);
@@ -79,8 +106,8 @@ export function createPdfJoiner(file: BufferedFile): PdfJoiner {
         page.addContentStream(footerRef);
         pages.push({ ref: context.register(page), footerRef, width: sourcePage.getWidth() });
       }
-      writeObjects();
-      await file.flush();
+      replacePlaceholders(context, photoRefs);
+      await writeObjects();
     },
     async finish({ title, author, createdAt }) {
       pages.forEach(({ footerRef, width }, index) => {
@@ -99,7 +126,7 @@ export function createPdfJoiner(file: BufferedFile): PdfJoiner {
           CreationDate: PDFString.fromDate(new Date(createdAt)),
         }),
       );
-      writeObjects();
+      await writeObjects();
       writer.writeTrailer(catalogRef, infoRef);
       await file.flush();
     },

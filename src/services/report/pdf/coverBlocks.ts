@@ -4,27 +4,20 @@ import {
   REPORT_LABELS,
   summarizeWarnings,
   type Report,
-  type ReportFinding,
   type ReportTotal,
 } from '../../../domain/report/reportModel';
-import { getOverviewColumnWidths, LOGO_BOUNDS, SIGNATURE_BOUNDS } from '../pageLayout';
+import { LOGO_BOUNDS, SIGNATURE_BOUNDS } from '../pageLayout';
+import { estimateLineCount } from './estimateLineCount';
 import {
   createBlock,
+  createHeading,
   escapeHtml,
-  estimateLineCount,
   keepTogether,
   keepWithFlowingText,
-  renderBadge,
   renderImage,
   renderText,
   type HtmlBlock,
 } from './htmlBlock';
-
-const CELL_PADDING = 12;
-
-function createHeading(text: string): HtmlBlock {
-  return createBlock(`<h2 class="heading">${text}</h2>`, 55);
-}
 
 function createLetterhead({ logo, companyName, contactLine, kind }: Report): HtmlBlock {
   const logoSize = logo && fitSize(logo, LOGO_BOUNDS);
@@ -45,12 +38,15 @@ function createTitle({ title, subtitle, details }: Report, width: number): HtmlB
       `<div class="fact"><div class="small">${label}</div><b>${renderText(value)}</b></div>`,
   );
   const subtitleHtml = subtitle === null ? '' : `<div class="subtitle">${renderText(subtitle)}</div>`;
+  const factLineCount = Math.max(
+    ...details.map(({ value }) => estimateLineCount(value, 13.5, width / 4 - 12)),
+  );
   return createBlock(
     `<h1>${renderText(title)}</h1>${subtitleHtml}<div class="facts">${facts.join('')}</div>`,
     42 +
       48 * estimateLineCount(title, 42, width) +
       (subtitle === null ? 0 : 30) +
-      50 * Math.ceil(facts.length / 4),
+      (31 + 19 * factLineCount) * Math.ceil(facts.length / 4),
   );
 }
 
@@ -77,48 +73,15 @@ function createSummary(summary: string | null, width: number): HtmlBlock[] {
   return keepWithFlowingText([createHeading(REPORT_LABELS.summary)], text);
 }
 
-/** Each row is a table of its own, because WebKit can cut a row of a long table in two. */
-function renderRow(cells: readonly string[], widths: readonly number[], className: string): string {
-  const html = cells.map((cell, index) => `<td style="width:${widths[index] ?? 0}px">${cell}</td>`);
-  return `<div class="keep"><table class="${className}"><tr>${html.join('')}</tr></table></div>`;
-}
-
-function createOverviewRow(finding: ReportFinding, widths: readonly number[]): HtmlBlock {
-  const { number, area, title, visitName, owner, due, overviewBadges } = finding;
-  const visit = visitName === null ? '' : `<div class="small">${renderText(visitName)}</div>`;
-  const cells = [
-    `<b>${number}</b>`,
-    renderText(area),
-    renderText(title) + visit,
-    renderText(owner),
-    due,
-    overviewBadges.map(renderBadge).join(''),
+/** Returns everything above the overview. */
+export function createCoverBlocks(report: Report, width: number): HtmlBlock[] {
+  return [
+    createLetterhead(report),
+    createTitle(report, width),
+    ...report.totalRows.map(createTotals),
+    ...createWarning(report.warnings, width),
+    ...createSummary(report.summary, width),
   ];
-  const lineCounts = [number, area, visitName === null ? title : `${title}\n${visitName}`, owner].map(
-    (text, index) => estimateLineCount(text, 12, (widths[index] ?? 0) - CELL_PADDING),
-  );
-  return createBlock(
-    renderRow(cells, widths, 'row'),
-    15 + Math.max(19 * Math.max(...lineCounts), 22 * overviewBadges.length - 3),
-  );
-}
-
-function* createOverview(findings: readonly ReportFinding[], width: number): Generator<HtmlBlock> {
-  const widths = getOverviewColumnWidths(width);
-  const header = createBlock(renderRow(REPORT_LABELS.overviewColumns, widths, 'row small'), 32);
-  for (const [index, finding] of findings.entries()) {
-    const row = createOverviewRow(finding, widths);
-    yield index === 0 ? keepTogether([createHeading(REPORT_LABELS.overview), header, row]) : row;
-  }
-}
-
-export function* createCoverBlocks(report: Report, width: number): Generator<HtmlBlock> {
-  yield createLetterhead(report);
-  yield createTitle(report, width);
-  yield* report.totalRows.map(createTotals);
-  yield* createWarning(report.warnings, width);
-  yield* createSummary(report.summary, width);
-  yield* createOverview(report.overview, width);
 }
 
 export function createSignOffBlocks({ signOff }: Report): HtmlBlock[] {

@@ -11,12 +11,11 @@ export interface HtmlBlock {
   height: number;
   /** `inside` lets a page end within the block, and `before` starts a page with it. */
   pageBreak?: 'inside' | 'before';
+  /** Makes the block again with its photos up to `maxPixels` lower, to fill a page. */
+  shrinkage?: { maxPixels: number; createBlock: (pixels: number) => HtmlBlock };
 }
 
 const HTML_ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;' };
-
-/** The mean advance of DM Sans in English prose, with an allowance for ragged line ends. */
-const CHARACTER_WIDTH_EM = 0.49;
 
 const BADGE_ICONS: Record<ReportTone, string> = {
   critical: '<path d="M12 3 22 21H2ZM12 10v4m0 3.5v.1"/>',
@@ -42,22 +41,23 @@ export function renderBadge({ label, tone }: ReportBadge): string {
   return `<span class="badge ${tone}"><svg viewBox="0 0 24 24">${BADGE_ICONS[tone]}</svg>${renderText(label)}</span>`;
 }
 
-export function estimateLineCount(text: string, fontSize: number, width: number): number {
-  const lineLength = width / (fontSize * CHARACTER_WIDTH_EM);
-  return text
-    .split('\n')
-    .reduce((total, line) => total + Math.max(1, Math.ceil(line.length / lineLength)), 0);
-}
-
 export function createBlock(html: string, height: number, images: ReportImage[] = []): HtmlBlock {
   return { html, height, images };
+}
+
+export function createHeading(text: string): HtmlBlock {
+  return createBlock(`<h2 class="heading">${text}</h2>`, 55);
+}
+
+export function getTotalHeight(blocks: readonly HtmlBlock[]): number {
+  return blocks.reduce((total, block) => total + block.height, 0);
 }
 
 /** Joins blocks into one that no page break divides. WebKit ignores `break-after: avoid`. */
 export function keepTogether(blocks: readonly HtmlBlock[]): HtmlBlock {
   return createBlock(
     `<div class="keep">${blocks.map((block) => block.html).join('')}</div>`,
-    blocks.reduce((total, block) => total + block.height, 0),
+    getTotalHeight(blocks),
     blocks.flatMap((block) => block.images),
   );
 }

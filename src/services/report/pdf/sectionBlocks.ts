@@ -1,6 +1,11 @@
 import { formatNumber } from '../../../domain/formatQuantities';
 import type { Size } from '../../../domain/markup/geometry';
-import { arrangePhotoRows, type PhotoCell, type PhotoRow } from '../../../domain/report/photoRows';
+import {
+  arrangePhotoRows,
+  shrinkPhotoRow,
+  type PhotoCell,
+  type PhotoRow,
+} from '../../../domain/report/photoRows';
 import {
   describeMissingImage,
   REPORT_LABELS,
@@ -8,11 +13,10 @@ import {
   type ReportParagraph,
   type SectionContent,
 } from '../../../domain/report/reportModel';
-import { shrinkPhotoRowBounds } from '../pageLayout';
+import { estimateLineCount } from './estimateLineCount';
 import {
   createBlock,
   escapeHtml,
-  estimateLineCount,
   keepTogether,
   keepWithFlowingText,
   renderBadge,
@@ -25,8 +29,8 @@ import {
 const MAX_UNBROKEN_TEXT_HEIGHT = 220;
 const NUMBER_WIDTH = 48;
 const BADGE_WIDTH = 84;
-/** The gaps above and below a row of photos, and room for a one-line reference on the same page. */
-const FINDING_PADDING = 33;
+/** To fill a page, a row of photos may shrink to this fraction of its greatest height. */
+const MIN_PHOTO_SCALE = 0.7;
 
 function createHead({ number, title, badges, details }: ReportFinding, width: number): HtmlBlock {
   const titleLineCount = estimateLineCount(title, 15.5, width - NUMBER_WIDTH - BADGE_WIDTH * badges.length);
@@ -78,30 +82,38 @@ function createLabelledRow(row: PhotoRow): HtmlBlock {
   ]);
 }
 
-function appendDivider(block: HtmlBlock): HtmlBlock {
+function addBottomBorder(block: HtmlBlock): HtmlBlock {
   const divided = createBlock(`<div class="divided">${block.html}</div>`, block.height + 13, block.images);
   return block.pageBreak === 'inside' ? { ...block, ...divided } : keepTogether([divided]);
 }
 
+function appendDivider(blocks: readonly HtmlBlock[]): HtmlBlock[] {
+  return [...blocks.slice(0, -1), ...blocks.slice(-1).map(addBottomBorder)];
+}
+
 /** `lead` is the section bar above a first finding, which must stay on its page. */
 function createFindingBlocks(finding: ReportFinding, lead: HtmlBlock[], bounds: Size): HtmlBlock[] {
-  const head = createHead(finding, bounds.width);
-  const heading = [...lead, head];
+  const heading = [...lead, createHead(finding, bounds.width)];
   const text = createText(finding.paragraphs, bounds.width);
+  const rows = arrangePhotoRows(finding, bounds);
+  if (text.height > MAX_UNBROKEN_TEXT_HEIGHT) {
+    return appendDivider([...keepWithFlowingText(heading, text), ...rows.map(createLabelledRow)]);
+  }
+  const [firstRow, ...otherRows] = rows;
+  if (!firstRow) return appendDivider([keepTogether([...heading, text])]);
+
+  const createFirstBlock = (pixels: number): HtmlBlock => {
+    const block = keepTogether([...heading, text, createPhotoRow(shrinkPhotoRow(firstRow, pixels))]);
+    return otherRows.length === 0 ? addBottomBorder(block) : block;
+  };
   // Before and after photos are compared in detail, so they keep their size.
-  const rowBounds =
-    finding.afterPhotos.length > 0
-      ? bounds
-      : shrinkPhotoRowBounds(bounds, head.height + text.height + FINDING_PADDING);
-  const rows = arrangePhotoRows(finding, rowBounds);
-  const blocks =
-    text.height <= MAX_UNBROKEN_TEXT_HEIGHT
-      ? [
-          keepTogether([...heading, text, ...rows.slice(0, 1).map(createPhotoRow)]),
-          ...rows.slice(1).map(createLabelledRow),
-        ]
-      : [...keepWithFlowingText(heading, text), ...rows.map(createLabelledRow)];
-  return [...blocks.slice(0, -1), ...blocks.slice(-1).map(appendDivider)];
+  const maxPixels = firstRow.isComparison
+    ? 0
+    : Math.max(0, firstRow.height - bounds.height * MIN_PHOTO_SCALE);
+  return [
+    { ...createFirstBlock(0), shrinkage: { maxPixels, createBlock: createFirstBlock } },
+    ...appendDivider(otherRows.map(createLabelledRow)),
+  ];
 }
 
 function createReference(

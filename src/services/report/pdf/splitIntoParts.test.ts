@@ -1,4 +1,5 @@
 import { createBlock, type HtmlBlock } from './htmlBlock';
+import { paginateBlocks } from './paginateBlocks';
 import { MAX_PART_BYTES, splitIntoParts } from './splitIntoParts';
 
 const PAGE_HEIGHT = 1000;
@@ -14,7 +15,7 @@ test.each([55_000, 280_000])(
   (byteCount) => {
     const blocks = createFindings(1500, byteCount);
 
-    const parts = splitIntoParts(blocks, PAGE_HEIGHT);
+    const parts = splitIntoParts(paginateBlocks(blocks, PAGE_HEIGHT), () => true);
 
     expect(parts.flat()).toEqual(blocks);
     for (const part of parts) {
@@ -28,7 +29,7 @@ test('a part never starts with text that belongs to the heading before it', () =
   const note: HtmlBlock = { ...createBlock('note', 2500), pageBreak: 'inside' };
   const blocks = createFindings(20, MAX_PART_BYTES).flatMap((heading) => [heading, note]);
 
-  const parts = splitIntoParts(blocks, PAGE_HEIGHT);
+  const parts = splitIntoParts(paginateBlocks(blocks, PAGE_HEIGHT), () => true);
 
   expect(parts.length).toBeGreaterThan(1);
   expect(parts.map((part) => part[0])).not.toContain(note);

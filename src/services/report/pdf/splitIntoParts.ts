@@ -1,45 +1,27 @@
+import type { ReportImage } from '../../../domain/report/reportModel';
 import type { HtmlBlock } from './htmlBlock';
 
 /** Android's WebView refuses about 15 MB of HTML. Each part costs the start of a web view. */
 export const MAX_PART_BYTES = 8_000_000;
-const MAX_PART_PAGES = 40;
+/** A part can be neither cancelled nor reported as progress while it prints. */
+const MAX_PART_PAGES = 60;
 const BASE64_EXPANSION = 4 / 3;
-
-function getInlinedSize(blocks: readonly HtmlBlock[]): number {
-  const imageBytes = blocks
-    .flatMap((block) => block.images)
-    .reduce((total, image) => total + image.byteCount, 0);
-  return blocks.reduce((total, block) => total + block.html.length, imageBytes * BASE64_EXPANSION);
-}
-
-/** Groups blocks into the pages that the printer is expected to make. Flowing text extends its first page. */
-function paginateBlocks(blocks: readonly HtmlBlock[], pageHeight: number): HtmlBlock[][] {
-  const pages: HtmlBlock[][] = [];
-  let usedHeight = 0;
-  for (const block of blocks) {
-    const page = pages.at(-1);
-    const fitsOnPage = usedHeight + block.height <= pageHeight && block.pageBreak !== 'before';
-    if (page && (fitsOnPage || block.pageBreak === 'inside')) {
-      page.push(block);
-      usedHeight = fitsOnPage ? usedHeight + block.height : (usedHeight + block.height) % pageHeight;
-    } else {
-      pages.push([block]);
-      usedHeight = block.height;
-    }
-  }
-  return pages;
-}
 
 /**
  * Each part starts a page, so parts are cut where a page would end anyway. A wrong estimate costs some white
  * space at the cut, and never content: the printer still decides every break within a part.
  */
-export function splitIntoParts(blocks: readonly HtmlBlock[], pageHeight: number): HtmlBlock[][] {
+export function splitIntoParts(
+  pages: readonly HtmlBlock[][],
+  isInlined: (image: ReportImage) => boolean,
+): HtmlBlock[][] {
   const parts: HtmlBlock[][] = [];
   let partBytes = 0;
   let pageCount = 0;
-  for (const page of paginateBlocks(blocks, pageHeight)) {
-    const pageBytes = getInlinedSize(page);
+  for (const page of pages) {
+    const images = page.flatMap((block) => block.images).filter(isInlined);
+    const imageBytes = images.reduce((total, image) => total + image.byteCount, 0);
+    const pageBytes = page.reduce((total, block) => total + block.html.length, imageBytes * BASE64_EXPANSION);
     if (parts.length === 0 || partBytes + pageBytes > MAX_PART_BYTES || pageCount >= MAX_PART_PAGES) {
       parts.push([]);
       partBytes = 0;

@@ -16,6 +16,9 @@ const TONE_RULES = (['critical', 'open', 'done', 'info'] as const).map((tone) =>
  * Block and table layout only, because WebKit paginates flex and grid badly. Every line height is in pixels
  * and every gap is padding, so a block's height is the sum that its builder states. The fixed body width
  * makes iOS, which prints at 90 pixels an inch, shrink the page to the 96 that Chromium uses.
+ *
+ * A web view lays the page out for its screen before it prints. The screen rules skip that work, and show one
+ * letter of each font so that both still load first.
  */
 export function createStylesheet(contentWidth: number, fonts: ReportFonts): string {
   return `
@@ -29,6 +32,11 @@ table { width: 100%; border-spacing: 0; }
 td { vertical-align: top; }
 p { white-space: pre-wrap; unicode-bidi: plaintext; orphans: 2; widows: 2; }
 img { display: block; }
+@media screen {
+  body > * { display: none; }
+  body::before { content: "a"; }
+  body::after { content: "a"; font-weight: 700; }
+}
 .keep { page-break-inside: avoid; break-inside: avoid; }
 .lead-in { padding-bottom: 60px; margin-bottom: -60px; }
 .new-page { page-break-before: always; break-before: page; }

@@ -1,109 +1,72 @@
-import { AppError } from '../../../domain/errors';
-import type { Report, ReportImage } from '../../../domain/report/reportModel';
+import type { Report } from '../../../domain/report/reportModel';
 import type { ServiceContext } from '../../ServiceContext';
-import { createBufferedFile } from '../BufferedFile';
-import { getContentSize, getPhotoRowBounds, PAGE_MARGINS } from '../pageLayout';
+import { getContentSize } from '../pageLayout';
 import type { ReportTask } from '../ReportTask';
 import type { WriteOptions } from '../ReportWriter';
-import { createCoverBlocks, createSignOffBlocks } from './coverBlocks';
-import { inlineImages, type HtmlBlock } from './htmlBlock';
+import { createDocumentBlocks } from './documentBlocks';
+import type { HtmlBlock } from './htmlBlock';
+import { paginateBlocks } from './paginateBlocks';
 import { createPdfJoiner } from './PdfJoiner';
-import { createSectionBlocks } from './sectionBlocks';
+import { PlaceholderMissingError } from './photoPlaceholder';
+import { printBlocks, type PlaceholderPredicate } from './printBlocks';
 import { splitIntoParts } from './splitIntoParts';
-import { createStylesheet } from './stylesheet';
 
-const BLOCKS_PER_CHECKPOINT = 100;
+const BLOCKS_PER_CHECKPOINT = 50;
 
-/** The sections start on page 2, unless the overview has already run onto it. */
-function* createBlocks(report: Report): Generator<HtmlBlock> {
-  const { width, height } = getContentSize(report.paperSize);
-  let coverHeight = 0;
-  for (const block of createCoverBlocks(report, width)) {
-    coverHeight += block.height;
-    yield block;
-  }
-  let startsPage = coverHeight <= height;
-  for (const section of report.sections) {
-    for (const block of createSectionBlocks(section, startsPage, getPhotoRowBounds(report.paperSize))) {
-      yield startsPage ? { ...block, pageBreak: 'before' } : block;
-      startsPage = false;
-    }
-  }
-  yield* createSignOffBlocks(report);
-}
-
-async function readDataUri({ fileStore }: ServiceContext, { filePath }: ReportImage): Promise<string> {
-  return `data:image/${filePath.endsWith('.png') ? 'png' : 'jpeg'};base64,${await fileStore.readBase64(filePath)}`;
-}
-
-async function renderPart(
+async function writePages(
   context: ServiceContext,
-  head: string,
-  blocks: readonly HtmlBlock[],
-  task: ReportTask,
-): Promise<string> {
-  const fragments: string[] = [];
-  for (const [index, block] of blocks.entries()) {
-    await task.checkpoint(index / blocks.length);
-    const html = inlineImages(
-      block.html,
-      await Promise.all(block.images.map((image) => readDataUri(context, image))),
-    );
-    // A part starts a page already, and WebKit would add a blank one.
-    fragments.push(block.pageBreak === 'before' && index > 0 ? `<div class="new-page">${html}</div>` : html);
-  }
-  return `<!DOCTYPE html><html><head>${head}</head><body>${fragments.join('')}</body></html>`;
-}
+  report: Report,
+  pages: readonly HtmlBlock[][],
+  { outputPath, task, usesPlaceholder }: WriteOptions & { usesPlaceholder: PlaceholderPredicate },
+): Promise<void> {
+  const { fileStore } = context;
+  const parts = splitIntoParts(pages, (image) => !usesPlaceholder(image));
+  const joiner = createPdfJoiner(fileStore, outputPath);
+  const partPath = `${outputPath}.part`;
+  const createPartTask = (index: number, start: number, end: number): ReportTask =>
+    task.createSubtask((index + start) / parts.length, (index + end) / parts.length);
+  let joinPreviousPart = (): Promise<void> => Promise.resolve();
 
-async function printPart(context: ServiceContext, report: Report, html: string): Promise<string> {
-  try {
-    return await context.printer.printHtml({ html, paperSize: report.paperSize, margins: PAGE_MARGINS });
-  } catch (error) {
-    context.logError(error);
-    throw new AppError('printFailed', `Printing ${html.length} characters of HTML failed`, {
-      userMessage: 'The phone couldn’t lay out the PDF. Close other apps and try again.',
-      cause: error,
-    });
+  // The web view prints in another process. Meanwhile the previous part is joined and this one's photos stored.
+  for (const [index, blocks] of parts.entries()) {
+    const photos = blocks.flatMap((block) => block.images).filter(usesPlaceholder);
+    const printing = printBlocks(context, report, blocks, usesPlaceholder);
+    const storing = joinPreviousPart().then(() =>
+      joiner.appendPhotos(
+        photos.map((photo) => photo.filePath),
+        createPartTask(index, 0, 0.6),
+      ),
+    );
+    // When one fails, the other must end, and a printed file must reach the work directory to be deleted.
+    await Promise.allSettled([printing, storing]);
+    await fileStore.moveFromUri(await printing, partPath);
+    const photoRefs = await storing;
+    await task.checkpoint((index + 0.8) / parts.length);
+    joinPreviousPart = () => joiner.appendPart(partPath, photoRefs, createPartTask(index, 0.8, 1));
   }
+  await joinPreviousPart();
+  await joiner.finish({ title: report.title, author: report.author, createdAt: context.clock.getTime() });
 }
 
 export async function writePdf(
   context: ServiceContext,
   report: Report,
-  { outputPath, task }: WriteOptions,
+  options: WriteOptions,
 ): Promise<void> {
-  const { fileStore } = context;
-  const { width, height } = getContentSize(report.paperSize);
-  const head = `<meta charset="utf-8"><style>${createStylesheet(width, await context.loadReportFonts())}</style>`;
   const blocks: HtmlBlock[] = [];
-  for (const block of createBlocks(report)) {
-    if (blocks.push(block) % BLOCKS_PER_CHECKPOINT === 0) await task.checkpoint(0);
+  for (const block of createDocumentBlocks(report)) {
+    if (blocks.push(block) % BLOCKS_PER_CHECKPOINT === 0) await options.task.checkpoint(0);
   }
-  const parts = splitIntoParts(blocks, height);
-  const joiner = createPdfJoiner(createBufferedFile(fileStore, outputPath));
-  const partPath = `${outputPath}.part`;
-
-  function renderDocument(index: number): Promise<string> {
-    const partTask = task.createSubtask(index / (parts.length + 1), (index + 1) / (parts.length + 1));
-    return renderPart(context, head, parts[index] ?? [], partTask);
+  const pages = paginateBlocks(blocks, getContentSize(report.paperSize).height);
+  const isPhoto: PlaceholderPredicate = (image) =>
+    image !== report.logo && image !== report.signOff?.signature;
+  try {
+    await writePages(context, report, pages, { ...options, usesPlaceholder: isPhoto });
+  } catch (error) {
+    if (!(error instanceof PlaceholderMissingError)) throw error;
+    // No platform promises to keep an image's size in pixels. Inlined photos are slower and always print.
+    context.logError(error);
+    await context.fileStore.deletePath(options.outputPath);
+    await writePages(context, report, pages, { ...options, usesPlaceholder: () => false });
   }
-
-  async function joinPrintedPart(): Promise<void> {
-    await joiner.appendPart(await fileStore.readBytes(partPath));
-  }
-
-  // The web view prints in another process, so the previous part is joined and the next one read meanwhile.
-  let html = await renderDocument(0);
-  for (const index of parts.keys()) {
-    const printing = printPart(context, report, html);
-    const rendering = (index > 0 ? joinPrintedPart() : Promise.resolve()).then(() =>
-      renderDocument(index + 1),
-    );
-    // When one fails, the other must end before the work directory is deleted.
-    await Promise.allSettled([printing, rendering]);
-    await fileStore.moveFromUri(await printing, partPath);
-    html = await rendering;
-  }
-  await joinPrintedPart();
-  await joiner.finish({ title: report.title, author: report.author, createdAt: context.clock.getTime() });
 }

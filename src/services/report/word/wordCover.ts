@@ -14,11 +14,12 @@ import { fitSize } from '../../../domain/report/photoRows';
 import {
   REPORT_LABELS,
   summarizeWarnings,
+  type OverviewField,
   type Report,
   type ReportFinding,
   type ReportTotal,
 } from '../../../domain/report/reportModel';
-import { getOverviewColumnWidths, getToneColors, LOGO_BOUNDS, SIGNATURE_BOUNDS } from '../pageLayout';
+import { getToneColors, LOGO_BOUNDS, SIGNATURE_BOUNDS, type OverviewColumn } from '../pageLayout';
 import {
   createBadgeRuns,
   createBorder,
@@ -150,31 +151,36 @@ function createOverviewRow(cells: ParagraphChild[][], isHeader = false): TableRo
   });
 }
 
+function createOverviewCell(finding: ReportFinding, field: OverviewField): ParagraphChild[] {
+  const { number, title, visitName, overviewBadges } = finding;
+  switch (field) {
+    case 'number':
+      return createRuns(number, { bold: true });
+    case 'title':
+      return [...createRuns(title), ...createRuns(visitName === null ? '' : `\n${visitName}`, MUTED)];
+    case 'status':
+      return overviewBadges.flatMap((badge, index) => [
+        ...createRuns(index === 0 ? '' : '\n'),
+        ...createBadgeRuns(badge),
+      ]);
+    default:
+      return createRuns(finding[field]);
+  }
+}
+
 /** Returns a run of the overview's rows. Consecutive runs form one table, whose header repeats on each page. */
 export function createOverviewTable(
   findings: readonly ReportFinding[],
   hasHeader: boolean,
-  width: number,
+  columns: readonly OverviewColumn[],
 ): WordBlock {
-  const headerCells = REPORT_LABELS.overviewColumns.map((label) =>
-    createRuns(label, { ...MUTED, bold: true }),
-  );
-  const rows = findings.map(({ number, area, title, visitName, owner, due, overviewBadges }) =>
-    createOverviewRow([
-      createRuns(number, { bold: true }),
-      createRuns(area),
-      [...createRuns(title), ...createRuns(visitName === null ? '' : `\n${visitName}`, MUTED)],
-      createRuns(owner),
-      createRuns(due),
-      overviewBadges.flatMap((badge, index) => [
-        ...createRuns(index === 0 ? '' : '\n'),
-        ...createBadgeRuns(badge),
-      ]),
-    ]),
+  const headerCells = columns.map(({ label }) => createRuns(label, { ...MUTED, bold: true }));
+  const rows = findings.map((finding) =>
+    createOverviewRow(columns.map(({ field }) => createOverviewCell(finding, field))),
   );
   return createTable(
     hasHeader ? [createOverviewRow(headerCells, true), ...rows] : rows,
-    getOverviewColumnWidths(width),
+    columns.map(({ width }) => width),
     { horizontal: 70, vertical: 100 },
   );
 }

@@ -2,7 +2,7 @@ import { Packer, Paragraph } from 'docx';
 
 import type { Report } from '../../../domain/report/reportModel';
 import type { ServiceContext } from '../../ServiceContext';
-import { getContentSize, getPhotoRowBounds } from '../pageLayout';
+import { getContentSize, getOverviewColumns, getPhotoRowBounds } from '../pageLayout';
 import type { WriteOptions } from '../ReportWriter';
 import { createWordDocument } from './createWordDocument';
 import { createDocxArchive } from './DocxArchive';
@@ -26,16 +26,17 @@ export function getBodyPieces(report: Report): BodyPiece[] {
   const { overview, sections } = report;
   const { width } = getContentSize(report.paperSize);
   const bounds = getPhotoRowBounds(report.paperSize);
+  const columns = getOverviewColumns(overview, width);
   const pieces: BodyPiece[] = [{ weight: 10, createBlocks: () => createCover(report, width) }];
   for (let start = 0; start < overview.length; start += ROWS_PER_PIECE) {
     const findings = overview.slice(start, start + ROWS_PER_PIECE);
     pieces.push({
       weight: findings.length,
-      createBlocks: () => [createOverviewTable(findings, start === 0, width)],
+      createBlocks: () => [createOverviewTable(findings, start === 0, columns)],
     });
   }
   sections.forEach((section, sectionIndex) => {
-    const startsPage = sectionIndex === 0 && overview.length <= MAX_COVER_ROWS;
+    const startsPage = sectionIndex === 0 && overview.length > 0 && overview.length <= MAX_COVER_ROWS;
     pieces.push({ weight: 1, createBlocks: () => createSectionHeading(section, startsPage, width) });
     section.entries.forEach((entry, index) => {
       const { photos, afterPhotos } = entry.finding;
