@@ -13,8 +13,7 @@ const sharedOptions = {
 };
 
 function createScriptTransform(platform) {
-  const caller = { name: 'metro', bundler: 'jest', platform };
-  return ['babel-jest', { caller, plugins: ['./test/setup/transformDynamicImport.js'] }];
+  return ['<rootDir>/test/setup/transformer.js', { platform }];
 }
 
 function createReactNativeProject(platform, testOptions) {
@@ -40,6 +39,8 @@ function createReactNativeProject(platform, testOptions) {
 }
 
 module.exports = {
+  // Jest's default leaves one core free, which on two cores means no parallelism.
+  maxWorkers: '100%',
   testTimeout: 60_000,
   projects: [
     {
