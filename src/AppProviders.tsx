@@ -26,9 +26,9 @@ export function AppProviders({ context, children }: AppProvidersProps): ReactEle
   useEffect(() => invalidateQueriesOnForeground(queryClient, context.appLifecycle), [queryClient, context]);
 
   useEffect(() => {
-    const stopBackgroundJobs = startBackgroundJobs({ context, stores, queryClient });
+    const stopBackgroundJobs = startBackgroundJobs(context, stores);
     return () => void stopBackgroundJobs();
-  }, [context, stores, queryClient]);
+  }, [context, stores]);
 
   return (
     <ServiceContextProvider value={context}>

@@ -1,5 +1,3 @@
-import type { QueryClient } from '@tanstack/react-query';
-
 import { startBackgroundJob, type BackgroundJob } from './services/background/BackgroundJob';
 import { createEntitlementJob } from './services/billing/subscription';
 import { createDerivedImageJob } from './services/photos/derivedImageJob';
@@ -10,14 +8,8 @@ import { createSyncJob } from './services/sync/syncJob';
 import { createPurgeJob } from './services/trash/purgeJob';
 import type { Stores } from './store/Stores';
 
-interface JobEnvironment {
-  context: ServiceContext;
-  stores: Stores;
-  queryClient: QueryClient;
-}
-
 /** Starts every background job. Returns the function that stops them and resolves once they have ended. */
-export function startBackgroundJobs({ context, stores }: JobEnvironment): () => Promise<void> {
+export function startBackgroundJobs(context: ServiceContext, stores: Stores): () => Promise<void> {
   const jobs: BackgroundJob[] = [
     createEntitlementJob(context),
     createDerivedImageJob(context),

@@ -105,7 +105,7 @@ function createDatabase(executor: SqlExecutor): Database {
 export async function openDatabase(executor: SqlExecutor): Promise<Database> {
   try {
     await executor.executeStatement('pragma journal_mode = wal', []);
-    // In WAL mode only `full` makes a commit survive a flat battery.
+    // In WAL mode only `full` makes a commit survive a power loss.
     await executor.executeStatement('pragma synchronous = full', []);
     // 16 MB holds the findings table at 10,000 rows, which search reads whole.
     await executor.executeStatement('pragma cache_size = -16000', []);

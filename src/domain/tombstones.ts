@@ -50,3 +50,8 @@ export function isBareTombstone<Name extends Entity>(entity: Name, record: Recor
     ([field, value]) => JSON.stringify(record[field as keyof typeof record]) === JSON.stringify(value),
   );
 }
+
+/** True for a record that is deleted and not yet purged, and so can be restored. */
+export function isRestorable<Name extends Entity>(entity: Name, record: RecordsByEntity[Name]): boolean {
+  return record.deletedAt !== null && !isBareTombstone(entity, record);
+}

@@ -1,12 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { getBackupStatus, getContentCounts } from '../db/queries/backup';
-import { getDraft } from '../db/queries/drafts';
-import { getSettings } from '../db/queries/settings';
+import { getBackupStatus } from '../db/queries/backup';
 import { formatBackupAge, isBackupDue } from '../domain/backup/backupStatus';
-import type { ContentCounts } from '../domain/backup/format';
-import { isDraftEmpty } from '../domain/draft';
-import type { Settings } from '../domain/settings';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
 interface BackupStatusView {
@@ -35,24 +30,5 @@ export function useBackupStatus(): UseQueryResult<BackupStatusView> {
         isDue: isBackupDue(status, now),
       };
     },
-  });
-}
-
-export interface PhoneContent {
-  counts: ContentCounts;
-  hasDraft: boolean;
-  settings: Settings;
-}
-
-/** What an export would hold and a restore would replace. */
-export function usePhoneContent(): UseQueryResult<PhoneContent> {
-  return useDatabaseQuery({
-    queryKey: ['phoneContent'],
-    tables: ['settings', 'drafts', 'visits', 'findings', 'photos', 'voice_notes'],
-    query: async (connection) => ({
-      counts: await getContentCounts(connection),
-      hasDraft: !isDraftEmpty(await getDraft(connection)),
-      settings: await getSettings(connection),
-    }),
   });
 }

@@ -5,7 +5,7 @@ import { getDerivedImageKey, type ImageVariant } from '../domain/derivedImages';
 import { AppError } from '../domain/errors';
 import type { AnnotatedPhoto, ImageFile } from '../domain/records';
 import { ensureDerivedImage } from '../services/photos/ensureDerivedImage';
-import { subscribeToMediaArrivals } from '../services/photos/mediaArrivals';
+import { subscribeToFileArrival } from '../services/photos/mediaArrivals';
 import { useServiceContext } from './useServiceContext';
 
 /** Loads a derived image ahead of exports and background work, and again when its original arrives. */
@@ -24,10 +24,7 @@ export function useDerivedImage(photo: AnnotatedPhoto, variant: ImageVariant): U
 
   const { refetch } = query;
   useEffect(
-    () =>
-      subscribeToMediaArrivals(context, (filePath = photo.filePath) => {
-        if (filePath === photo.filePath) void refetch();
-      }),
+    () => subscribeToFileArrival(context, photo.filePath, () => void refetch()),
     [context, photo.filePath, refetch],
   );
   return query;

@@ -1,12 +1,11 @@
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
 import { SYNC_STATUS_TABLE_NAMES } from '../db/queries/syncState';
-import { hasErrorCode } from '../domain/errors';
 import type { SyncStatus } from '../domain/sync/syncStatus';
 import { getSyncStatus } from '../services/sync/getSyncStatus';
 import { turnSyncOff, turnSyncOn } from '../services/sync/syncSettings';
-import { useAppNavigation } from './useAppNavigation';
 import { useDatabaseQuery } from './useDatabaseQuery';
+import { usePaywallHandler } from './usePaywallHandler';
 import { useServiceContext } from './useServiceContext';
 import { useServiceMutation } from './useServiceMutation';
 
@@ -21,13 +20,8 @@ export function useSyncStatus(): UseQueryResult<SyncStatus> {
 
 /** Turns sync on or off. Without Pro, turning it on opens the Paywall. */
 export function useSyncSwitch(): UseMutationResult<void, Error, boolean> {
-  const navigation = useAppNavigation();
   return useServiceMutation((context, isOn: boolean) => (isOn ? turnSyncOn(context) : turnSyncOff(context)), {
     errorMessage: 'Couldn’t change sync. Try again.',
-    handleError(error) {
-      if (!hasErrorCode(error, 'planRequired')) return false;
-      navigation.navigate('Paywall', { feature: 'sync' });
-      return true;
-    },
+    handleError: usePaywallHandler('sync'),
   });
 }

@@ -3,8 +3,16 @@ import { getLiveRecord } from '../db/queries/records';
 import { AppError } from '../domain/errors';
 import type { RecordsByEntity } from '../domain/records';
 
+const RECORD_NOUNS = {
+  visit: 'visit',
+  finding: 'finding',
+  photo: 'photo',
+  listItem: 'item',
+  reinspectionResult: 're-inspection',
+};
+
 /** Returns the live record, or throws an `AppError` with the code `recordDeleted`. */
-export async function requireRecord<Name extends 'visit' | 'finding' | 'photo' | 'listItem'>(
+export async function requireRecord<Name extends keyof typeof RECORD_NOUNS>(
   connection: Connection,
   entity: Name,
   id: string,
@@ -12,7 +20,7 @@ export async function requireRecord<Name extends 'visit' | 'finding' | 'photo' |
   const record = await getLiveRecord(connection, entity, id);
   if (record === null) {
     throw new AppError('recordDeleted', `No live ${entity} has id "${id}"`, {
-      userMessage: `This ${entity === 'listItem' ? 'item' : entity} has been deleted.`,
+      userMessage: `This ${RECORD_NOUNS[entity]} has been deleted.`,
     });
   }
   return record;

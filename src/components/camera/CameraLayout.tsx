@@ -6,12 +6,12 @@ import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-cont
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { contentColumn, sizes, spacing } from '../../constants/theme';
+import { useBackButton } from '../../hooks/useBackButton';
 import type { CameraControl } from '../../hooks/useCamera';
 import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
 import { BottomBar } from '../ui/BottomBar';
 import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
-import { useBackButton } from '../ui/useBackButton';
 import { CameraNotices } from './CameraNotices';
 import { Viewfinder } from './Viewfinder';
 import { ZoomButton } from './ZoomButton';

@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, contentColumn, radii, spacing } from '../../constants/theme';
+import { useBottomInset } from '../../hooks/useBottomInset';
 import { BottomBar } from '../ui/BottomBar';
-import { useBottomInset } from '../ui/useBottomInset';
 
 /** The dark panel below a photo. */
 export function ToolPanel({ children }: { children: ReactNode }): ReactElement {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { formatNumber } from '../../domain/formatQuantities';
+import { useBackButton } from '../../hooks/useBackButton';
 import type { FindingSelection } from '../../hooks/useFindingSelection';
 import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
 import { Button } from '../ui/Button';
 import { ScreenHeader } from '../ui/ScreenHeader';
-import { useBackButton } from '../ui/useBackButton';
 
 export function SelectionHeader({ selection }: { selection: FindingSelection }): ReactElement {
   useBackButton(selection.endSelection, useIsScreenFocused());

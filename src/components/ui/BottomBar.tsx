@@ -2,7 +2,7 @@ import { use, useEffect, useId, useState, type ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
-import { omitKey, OverlayContext } from './overlayStore';
+import { omitKey, OverlayContext } from '../../store/overlayStore';
 
 /** A view at the bottom edge of a screen. Toasts and focused inputs stay above it. */
 export function BottomBar(viewProps: Omit<ViewProps, 'onLayout'>): ReactElement {

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { colors, contentColumn, spacing } from '../../constants/theme';
+import { useBottomInset } from '../../hooks/useBottomInset';
 import { BottomBar } from './BottomBar';
-import { useBottomInset } from './useBottomInset';
 
 /** Holds a screen's main actions at the bottom edge, and above the keyboard while that is open. */
 export function Footer({ children }: { children: ReactNode }): ReactElement {

@@ -1,7 +1,7 @@
 import { use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { LayerContext, type LayerState } from './layerContext';
+import { LayerContext, type LayerState } from '../../hooks/layerContext';
 
 interface LayerProps {
   children: ReactNode;

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, contentColumn } from '../../constants/theme';
+import { LayerContext } from '../../hooks/layerContext';
 import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
-import { LayerContext } from './layerContext';
 
 const BACKGROUNDS = { light: colors.page, dark: colors.darkPage, brand: colors.brand };
 

@@ -4,8 +4,8 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
 import { spacing } from '../../constants/theme';
-import { OverlayContext, selectBottomBarHeight } from './overlayStore';
-import { useBottomInset } from './useBottomInset';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { OverlayContext, selectBottomBarHeight } from '../../store/overlayStore';
 
 interface ScrollBodyProps {
   children: ReactNode;

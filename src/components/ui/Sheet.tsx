@@ -3,7 +3,7 @@ import { use, useId, useLayoutEffect } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
-import { omitKey, OverlayContext } from './overlayStore';
+import { omitKey, OverlayContext } from '../../store/overlayStore';
 import { SheetPanel, type SheetProps } from './SheetPanel';
 
 /**

@@ -12,10 +12,10 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, contentColumn, radii, spacing } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useBackButton } from '../../hooks/useBackButton';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { useAnnouncement } from './useAnnouncement';
-import { useBackButton } from './useBackButton';
 
 const EXIT_ANIMATION = SlideOutDown.duration(180);
 

@@ -4,8 +4,8 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { useStore } from 'zustand';
 
 import { colors } from '../../constants/theme';
+import { createOverlayStore, OverlayContext, selectTopSheetId } from '../../store/overlayStore';
 import { Layer } from './Layer';
-import { createOverlayStore, OverlayContext, selectTopSheetId } from './overlayStore';
 
 interface SheetProviderProps {
   children: ReactNode;

@@ -7,8 +7,8 @@ import { useStore } from 'zustand';
 import { contentColumn, spacing } from '../../constants/theme';
 import { useIsLocked } from '../../hooks/useIsLocked';
 import { useStores } from '../../hooks/useStores';
+import { OverlayContext, selectBottomBarHeight, selectTopSheetId } from '../../store/overlayStore';
 import type { Toast } from '../../store/toastStore';
-import { OverlayContext, selectBottomBarHeight, selectTopSheetId } from './overlayStore';
 import { ToastCard } from './ToastCard';
 
 function getDurationMs({ durationMs, action, tone }: Toast): number {

@@ -7,6 +7,7 @@ import { ENTITIES, type Entity, type RecordsByEntity } from '../../domain/record
 import { isOneOf } from '../conditions';
 import type { Connection } from '../Database';
 import { findings, photos, visits, voiceNotes } from '../schema';
+import { countRows } from './countRows';
 import { IS_LIVE_FINDING } from './findingConditions';
 import { countFindings } from './findings';
 import { getRecords, selectRecords, TABLES_BY_ENTITY } from './records';
@@ -66,9 +67,8 @@ async function countLiveMedia(
 }
 
 export async function getContentCounts(connection: Connection): Promise<ContentCounts> {
-  const [visitRow] = await connection.select({ value: count() }).from(visits).where(isNull(visits.deletedAt));
   return {
-    visitCount: visitRow?.value ?? 0,
+    visitCount: await countRows(connection, visits, isNull(visits.deletedAt)),
     findingCount: await countFindings(connection, undefined),
     photoCount: await countLiveMedia(connection, photos),
     voiceNoteCount: await countLiveMedia(connection, voiceNotes),

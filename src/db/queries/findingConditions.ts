@@ -7,6 +7,8 @@ import { findings, listItems, reinspectionResults } from '../schema';
 
 export const IS_LIVE_FINDING: SQL = isNull(findings.deletedAt);
 
+export const IS_IN_INBOX: SQL = eq(findings.needsReview, true);
+
 export const IS_CRITICAL: SQL = eq(findings.priority, 'critical');
 
 /** A finding with no status, or with a deleted one, is not done. The value is never SQL `null`. */

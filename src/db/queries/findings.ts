@@ -1,4 +1,4 @@
-import { and, count, eq, max, type SQL } from 'drizzle-orm';
+import { and, eq, max, type SQL } from 'drizzle-orm';
 
 import type { Finding } from '../../domain/records';
 import { createSearchText } from '../../domain/search';
@@ -6,7 +6,8 @@ import type { WriteOrigin } from '../../domain/updatedAt';
 import { isOneOf } from '../conditions';
 import type { Connection } from '../Database';
 import { findings } from '../schema';
-import { IS_LIVE_FINDING, IS_OPEN } from './findingConditions';
+import { countRows } from './countRows';
+import { IS_IN_INBOX, IS_LIVE_FINDING, IS_OPEN } from './findingConditions';
 import { updateRecords } from './records';
 import { getLinkedVisitIds } from './visits';
 
@@ -37,16 +38,12 @@ export async function getNextSequenceNumber(connection: Connection, visitId: str
 }
 
 /** Counts the live findings that meet `condition`. */
-export async function countFindings(connection: Connection, condition: SQL | undefined): Promise<number> {
-  const [row] = await connection
-    .select({ value: count() })
-    .from(findings)
-    .where(and(IS_LIVE_FINDING, condition));
-  return row?.value ?? 0;
+export function countFindings(connection: Connection, condition: SQL | undefined): Promise<number> {
+  return countRows(connection, findings, and(IS_LIVE_FINDING, condition));
 }
 
 export function countInboxFindings(connection: Connection): Promise<number> {
-  return countFindings(connection, eq(findings.needsReview, true));
+  return countFindings(connection, IS_IN_INBOX);
 }
 
 /** Returns the IDs of the live findings that meet `condition`. */

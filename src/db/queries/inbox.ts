@@ -1,12 +1,10 @@
-import { desc, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { desc, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { FindingSummary } from '../../domain/findingSummary';
 import type { Connection } from '../Database';
 import { findings, visits } from '../schema';
-import { IS_LIVE_FINDING } from './findingConditions';
+import { IS_IN_INBOX, IS_LIVE_FINDING } from './findingConditions';
 import { getFindingSummaries } from './findingSummaries';
-
-export const IS_IN_INBOX: SQL = eq(findings.needsReview, true);
 
 function selectFromVisit(column: SQLWrapper): SQL {
   return sql`(select ${column} from ${visits} where ${visits.id} = ${findings.visitId})`;

@@ -12,7 +12,7 @@ import { getFindingIdsDeletedWithVisits } from './trash';
 
 export type PurgeTargets = Record<Exclude<PurgeKind, 'file'>, readonly string[]>;
 
-/** `updatedAt` stays: a purge is this phone's housekeeping, and must not beat an edit on another phone. */
+/** `updatedAt` stays: a purge is local to this phone, and must not beat an edit on another phone. */
 async function stripRecords(
   connection: Connection,
   entity: Entity,

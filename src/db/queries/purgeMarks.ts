@@ -1,6 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 
 import { PURGE_GRACE_MS, type PurgeKind } from '../../domain/retention';
+import { splitIntoBatches } from '../../domain/splitIntoBatches';
 import { isOneOf } from '../conditions';
 import type { Connection } from '../Database';
 import { purgeMarks } from '../schema';
@@ -39,8 +40,8 @@ export async function updatePurgeMarks(
   }
   await deletePurgeMarks(connection, kind, staleIds);
   const newMarks = [...unmarkedIds].map((id) => ({ kind, id, markedAt: now }));
-  for (let start = 0; start < newMarks.length; start += INSERT_BATCH_SIZE) {
-    await connection.insert(purgeMarks).values(newMarks.slice(start, start + INSERT_BATCH_SIZE));
+  for (const batch of splitIntoBatches(newMarks, INSERT_BATCH_SIZE)) {
+    await connection.insert(purgeMarks).values(batch);
   }
   return expiredIds;
 }

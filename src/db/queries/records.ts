@@ -4,6 +4,7 @@ import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import { ENTITIES, type Entity, type RecordsByEntity } from '../../domain/records';
 import { createSearchText } from '../../domain/search';
+import { splitIntoBatches } from '../../domain/splitIntoBatches';
 import { getUpdatedAtLowerBound, type WriteOrigin } from '../../domain/updatedAt';
 import type { SqlValue } from '../../platform/SqlExecutor';
 import { isOneOf } from '../conditions';
@@ -88,8 +89,7 @@ export async function putRecords<Name extends Entity>(
   records: readonly StoredRecord<Name>[],
 ): Promise<void> {
   const { getUpsertSql, encodeRow } = ROW_CODECS[entity];
-  for (let start = 0; start < records.length; start += INSERT_BATCH_SIZE) {
-    const batch = records.slice(start, start + INSERT_BATCH_SIZE);
+  for (const batch of splitIntoBatches(records, INSERT_BATCH_SIZE)) {
     const parameters = batch.flatMap((record) => encodeRow(addDerivedColumns(record)));
     await connection.executeStatement(getUpsertSql(batch.length), parameters);
   }

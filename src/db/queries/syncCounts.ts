@@ -3,8 +3,8 @@ import { and, eq, notExists } from 'drizzle-orm';
 import type { SyncFacts } from '../../domain/sync/syncStatus';
 import type { Connection } from '../Database';
 import { syncMedia, syncMediaQueue, syncQueue } from '../schema';
+import { countRows } from './countRows';
 import { countHeldChanges } from './syncHeldChanges';
-import { countRows } from './syncState';
 
 type SyncCounts = Pick<
   SyncFacts,

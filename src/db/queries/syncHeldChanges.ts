@@ -5,7 +5,7 @@ import type { RawChange } from '../../domain/sync/changes';
 import { isOneOf } from '../conditions';
 import type { Connection } from '../Database';
 import { syncHeldChanges } from '../schema';
-import { countRows } from './syncState';
+import { countRows } from './countRows';
 
 export type HoldReason = typeof syncHeldChanges.$inferSelect.reason;
 

@@ -1,4 +1,4 @@
-/** Finds what two phones' edits, each valid alone, have broken together. */
+/** Finds the inconsistencies that result from merging two phones' individually valid edits. */
 import { and, eq, inArray, isNotNull, isNull, or, sql } from 'drizzle-orm';
 
 import { LIST_FIELDS, type ListItem, type ReinspectionResult, type Visit } from '../../domain/records';

@@ -1,9 +1,9 @@
-import { and, count, eq, getTableName, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { and, count, eq, getTableName, isNotNull, isNull, sql } from 'drizzle-orm';
 
 import type { Entity } from '../../domain/records';
 import type { Connection } from '../Database';
 import * as schema from '../schema';
+import { countRows } from './countRows';
 import { TABLES_BY_ENTITY } from './records';
 import { NAMED_MEDIA_PATHS } from './syncMedia';
 
@@ -38,11 +38,6 @@ export async function getSyncState(connection: Connection): Promise<SyncState> {
 
 export async function updateSyncState(connection: Connection, changes: Partial<SyncState>): Promise<void> {
   await connection.update(syncState).set(changes);
-}
-
-export async function countRows(connection: Connection, table: SQLiteTable, where?: SQL): Promise<number> {
-  const [row] = await connection.select({ value: count() }).from(table).where(where);
-  return row?.value ?? 0;
 }
 
 /** Forgets everything about the cloud. The next run is a first sync. Pair it with a new device ID. */

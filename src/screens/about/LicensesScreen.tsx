@@ -7,9 +7,9 @@ import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { Sheet } from '../../components/ui/Sheet';
-import { useBottomInset } from '../../components/ui/useBottomInset';
 import LICENSES from '../../constants/licenses.json';
 import { colors } from '../../constants/theme';
+import { useBottomInset } from '../../hooks/useBottomInset';
 
 export function LicensesScreen(): ReactElement {
   const [openEntry, setOpenEntry] = useState<(typeof LICENSES)[number] | null>(null);

@@ -6,7 +6,7 @@ import type { AnnotatedPhoto } from '../../domain/records';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { decodePhoto } from '../../services/photos/decodePhoto';
 import { createDrawingContext, type DrawingContext } from '../../services/photos/drawing/DrawingContext';
-import { subscribeToMediaArrivals } from '../../services/photos/mediaArrivals';
+import { subscribeToFileArrival } from '../../services/photos/mediaArrivals';
 import { enqueueRender } from '../../services/photos/renderQueue';
 import type { ServiceContext } from '../../services/ServiceContext';
 
@@ -58,9 +58,7 @@ export function useEditorResources(photo: AnnotatedPhoto): ResourceState {
   const hasFailed = state.error !== undefined;
   useEffect(() => {
     if (!hasFailed) return;
-    return subscribeToMediaArrivals(context, (filePath = photo.filePath) => {
-      if (filePath === photo.filePath) retryLoad();
-    });
+    return subscribeToFileArrival(context, photo.filePath, retryLoad);
   }, [context, photo.filePath, hasFailed]);
 
   return state;

@@ -10,7 +10,7 @@ import type { ContentCounts } from '../../domain/backup/format';
 import { formatLongDate, formatTime } from '../../domain/formatDates';
 import { formatCount } from '../../domain/formatQuantities';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { usePhoneContent } from '../../hooks/useBackupStatus';
+import { usePhoneContent } from '../../hooks/usePhoneContent';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import type { StagedBackup } from '../../services/backup/stageBackup';
 import { ContentCountRows } from './ContentCountRows';

@@ -1,9 +1,8 @@
 import { Keyboard } from 'react-native';
 
-import { hasErrorCode } from '../../domain/errors';
 import type { Finding } from '../../domain/records';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useOpenFinding } from '../../hooks/useOpenFinding';
+import { usePaywallHandler } from '../../hooks/usePaywallHandler';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useStores } from '../../hooks/useStores';
 import { useToast } from '../../hooks/useToast';
@@ -15,7 +14,6 @@ const SAVED_TOAST_DURATION_MS = 2000;
 export function useSaveFinding(selectedVisitId: string | undefined): () => void {
   const context = useServiceContext();
   const stores = useStores();
-  const navigation = useAppNavigation();
   const openFinding = useOpenFinding();
   const { showToast } = useToast();
 
@@ -38,12 +36,7 @@ export function useSaveFinding(selectedVisitId: string | undefined): () => void 
 
   const reportSave = useQueuedWrite({
     onSuccess: showResult,
-    handleError(error) {
-      if (!hasErrorCode(error, 'planRequired')) return false;
-      Keyboard.dismiss();
-      navigation.navigate('Paywall', { feature: 'capture' });
-      return true;
-    },
+    handleError: usePaywallHandler('capture'),
     errorMessage: 'Couldn’t save. Your draft is still here. Free up some space and try again.',
   });
 

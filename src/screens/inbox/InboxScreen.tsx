@@ -14,7 +14,7 @@ import { QueryBoundary } from '../../components/ui/QueryBoundary';
 import { Screen } from '../../components/ui/Screen';
 import { SectionLabel } from '../../components/ui/SectionLabel';
 import { spacing } from '../../constants/theme';
-import { IS_IN_INBOX } from '../../db/queries/inbox';
+import { IS_IN_INBOX } from '../../db/queries/findingConditions';
 import type { Finding, ListKind } from '../../domain/records';
 import { useFindingSelection } from '../../hooks/useFindingSelection';
 import { useListItems } from '../../hooks/useListItems';

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
-import { useBackButton } from '../../components/ui/useBackButton';
 import { LIST_TEMPLATES } from '../../constants/listTemplates';
 import type { ListTemplate } from '../../constants/templates/defineItems';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
 import { useServiceMutation } from '../../hooks/useServiceMutation';
 import { useSettings } from '../../hooks/useSettings';

@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 
 import { ProBadge } from '../../components/ui/ProBadge';
 import { SwitchRow } from '../../components/ui/SwitchRow';
-import { hasErrorCode } from '../../domain/errors';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { usePaywallHandler } from '../../hooks/usePaywallHandler';
 import { usePlan } from '../../hooks/usePlan';
 import { useServiceMutation } from '../../hooks/useServiceMutation';
 import { useSettings } from '../../hooks/useSettings';
@@ -12,7 +11,6 @@ import { useToast } from '../../hooks/useToast';
 import { setAppLock } from '../../services/lock/appLock';
 
 export function AppLockRow(): ReactElement {
-  const navigation = useAppNavigation();
   const { showToast } = useToast();
   const isOn = useSettings().data?.appLockOn ?? false;
   const needsPro = usePlan().data?.isPro === false;
@@ -21,11 +19,7 @@ export function AppLockRow(): ReactElement {
       if (!isChanged)
         showToast({ message: 'Couldn’t confirm it’s you. App Lock is unchanged.', tone: 'info' });
     },
-    handleError(error) {
-      if (!hasErrorCode(error, 'planRequired')) return false;
-      navigation.navigate('Paywall', { feature: 'appLock' });
-      return true;
-    },
+    handleError: usePaywallHandler('appLock'),
   });
   return (
     <SwitchRow

@@ -6,7 +6,8 @@ import { getSettings, updateSettings } from '../../db/queries/settings';
 import { resetSyncState } from '../../db/queries/syncState';
 import type { Dump } from '../../domain/backup/format';
 import { ENTITIES, type Entity, type RecordsByEntity } from '../../domain/records';
-import { isBareTombstone } from '../../domain/tombstones';
+import { splitIntoBatches } from '../../domain/splitIntoBatches';
+import { isRestorable } from '../../domain/tombstones';
 import type { ServiceContext } from '../ServiceContext';
 
 const BATCH_SIZE = 200;
@@ -17,10 +18,7 @@ function addLocalColumns<Name extends Entity>(
   record: RecordsByEntity[Name],
   now: number,
 ): StoredRecord<Name> {
-  const isTrashed =
-    (entity === 'visit' || entity === 'finding') &&
-    record.deletedAt !== null &&
-    !isBareTombstone(entity, record);
+  const isTrashed = (entity === 'visit' || entity === 'finding') && isRestorable(entity, record);
   return (isTrashed ? { ...record, trashedAt: now } : record) as StoredRecord<Name>;
 }
 
@@ -64,8 +62,7 @@ export function replaceRecords(
     await deleteAllRecords(connection);
     for (const entity of ENTITIES) {
       const records = dump.records[entity];
-      for (let start = 0; start < records.length; start += BATCH_SIZE) {
-        const batch = records.slice(start, start + BATCH_SIZE);
+      for (const batch of splitIntoBatches<RecordsByEntity[Entity]>(records, BATCH_SIZE)) {
         await putRecords(
           connection,
           entity,

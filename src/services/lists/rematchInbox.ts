@@ -1,5 +1,6 @@
+import { IS_IN_INBOX } from '../../db/queries/findingConditions';
 import { getFindingIds } from '../../db/queries/findings';
-import { IS_IN_INBOX } from '../../db/queries/inbox';
+import { splitIntoBatches } from '../../domain/splitIntoBatches';
 import { rematchFindings } from '../findings/rematchFindings';
 import type { ServiceContext } from '../ServiceContext';
 
@@ -10,8 +11,7 @@ const BATCH_SIZE = 25;
 export async function rematchInbox(context: ServiceContext): Promise<number> {
   const findingIds = await context.database.read((connection) => getFindingIds(connection, IS_IN_INBOX));
   let changedCount = 0;
-  for (let startIndex = 0; startIndex < findingIds.length; startIndex += BATCH_SIZE) {
-    const batch = findingIds.slice(startIndex, startIndex + BATCH_SIZE);
+  for (const batch of splitIntoBatches(findingIds, BATCH_SIZE)) {
     changedCount += await context.database.write((connection) => rematchFindings(connection, batch));
   }
   return changedCount;

@@ -1,4 +1,5 @@
 import { getReferencedPaths } from '../../db/queries/mediaPaths';
+import { splitIntoBatches } from '../../domain/splitIntoBatches';
 import type { ServiceContext } from '../ServiceContext';
 
 /** Small enough that a Save never waits long for the database. */
@@ -10,8 +11,7 @@ export async function findUnreferencedPaths(
   paths: readonly string[],
 ): Promise<string[]> {
   const unreferencedPaths: string[] = [];
-  for (let start = 0; start < paths.length; start += BATCH_SIZE) {
-    const batch = paths.slice(start, start + BATCH_SIZE);
+  for (const batch of splitIntoBatches(paths, BATCH_SIZE)) {
     const referencedPaths = await database.read((connection) => getReferencedPaths(connection, batch));
     unreferencedPaths.push(...batch.filter((path) => !referencedPaths.has(path)));
   }

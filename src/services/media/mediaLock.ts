@@ -1,9 +1,7 @@
-import { Mutex } from 'async-mutex';
-
-import type { Database } from '../../db/Database';
+import { createMutexLookup } from '../background/createMutexLookup';
 import type { ServiceContext } from '../ServiceContext';
 
-const mutexByDatabase = new WeakMap<Database, Mutex>();
+const getMutex = createMutexLookup();
 
 /**
  * Serializes export, restore and purge, so that none deletes a file that another is about to archive or name.
@@ -13,7 +11,5 @@ export function runWithMediaLock<Result>(
   { database }: ServiceContext,
   action: () => Promise<Result>,
 ): Promise<Result> {
-  const mutex = mutexByDatabase.get(database) ?? new Mutex();
-  mutexByDatabase.set(database, mutex);
-  return mutex.runExclusive(action);
+  return getMutex(database).runExclusive(action);
 }

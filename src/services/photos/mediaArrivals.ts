@@ -20,3 +20,14 @@ export function subscribeToMediaArrivals(
   listenersByFileStore.set(fileStore, listeners.add(listener));
   return () => listeners.delete(listener);
 }
+
+/** Calls `listener` whenever the original at `filePath` may have arrived. Returns the unsubscribe function. */
+export function subscribeToFileArrival(
+  context: ServiceContext,
+  filePath: string,
+  listener: () => void,
+): () => void {
+  return subscribeToMediaArrivals(context, (arrivedPath) => {
+    if (arrivedPath === undefined || arrivedPath === filePath) listener();
+  });
+}

@@ -1,12 +1,11 @@
-import { Mutex } from 'async-mutex';
-
 import type { Graphics } from '../../platform/Graphics';
+import { createMutexLookup } from '../background/createMutexLookup';
 
 const PRIORITY_RANKS = { background: 0, export: 1, visible: 2, interactive: 3 } as const;
 
 export type RenderPriority = keyof typeof PRIORITY_RANKS;
 
-const mutexesByGraphics = new WeakMap<Graphics, Mutex>();
+const getMutex = createMutexLookup();
 
 /** Runs one `task` at a time, highest priority first, so that at most one original is decoded in memory. */
 export function enqueueRender<Result>(
@@ -14,7 +13,5 @@ export function enqueueRender<Result>(
   priority: RenderPriority,
   task: () => Promise<Result>,
 ): Promise<Result> {
-  const mutex = mutexesByGraphics.get(graphics) ?? new Mutex();
-  mutexesByGraphics.set(graphics, mutex);
-  return mutex.runExclusive(task, PRIORITY_RANKS[priority]);
+  return getMutex(graphics).runExclusive(task, PRIORITY_RANKS[priority]);
 }

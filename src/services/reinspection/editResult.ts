@@ -1,11 +1,11 @@
 import { LIMITS } from '../../constants/limits';
 import type { Connection } from '../../db/Database';
 import { getListItems } from '../../db/queries/listItems';
-import { getLiveRecord, updateRecords } from '../../db/queries/records';
+import { updateRecords } from '../../db/queries/records';
 import { getLastFixedStatusId } from '../../db/queries/reinspectionResults';
 import { getNextVisit } from '../../db/queries/visits';
 import { AppError } from '../../domain/errors';
-import type { ListItem, ReinspectionOutcome, ReinspectionResult } from '../../domain/records';
+import type { ListItem, ReinspectionOutcome } from '../../domain/records';
 import { getObviousDoneStatusId, getStatusWithoutResult } from '../../domain/reinspection';
 import { isDoneStatus } from '../../domain/review';
 import { createUserWrite } from '../../domain/updatedAt';
@@ -21,16 +21,6 @@ export interface OutcomeChange {
   outcome: ReinspectionOutcome;
   /** The status for `fixed`: the answer to a `doneStatusRequired` error, or the one that an undo puts back. */
   doneStatusId?: string | null;
-}
-
-async function requireResult(connection: Connection, resultId: string): Promise<ReinspectionResult> {
-  const result = await getLiveRecord(connection, 'reinspectionResult', resultId);
-  if (result === null) {
-    throw new AppError('recordDeleted', `No live reinspectionResult has id "${resultId}"`, {
-      userMessage: 'This re-inspection has been deleted.',
-    });
-  }
-  return result;
 }
 
 async function requireDoneStatusId(
@@ -57,7 +47,7 @@ export function recordOutcome(
   { resultId, outcome, doneStatusId }: OutcomeChange,
 ): Promise<void> {
   return context.database.write(async (connection) => {
-    const result = await requireResult(connection, resultId);
+    const result = await requireRecord(connection, 'reinspectionResult', resultId);
     if ((await getNextVisit(connection, result.visitId)) !== null) {
       throw new AppError('visitReinspected', `Visit "${result.visitId}" is followed by another visit`, {
         userMessage: 'This visit has been re-inspected since, so its results can’t change.',
@@ -94,7 +84,7 @@ export function recordOutcome(
 export function editResultNote(context: ServiceContext, resultId: string, text: string): Promise<void> {
   return context.database.write(async (connection) => {
     const note = parseOptionalText(text, 'The note', LIMITS.noteLength);
-    if (note === (await requireResult(connection, resultId)).note) return;
+    if (note === (await requireRecord(connection, 'reinspectionResult', resultId)).note) return;
     const origin = createUserWrite(context.clock.getTime());
     await updateRecords(connection, 'reinspectionResult', [resultId], { note }, origin);
   });

@@ -28,7 +28,7 @@ function isDue({ trigger }: NotificationRequest, now: number): boolean {
   return trigger.type === 'date' && trigger.time <= now;
 }
 
-async function getPlan(
+async function getNotificationPlan(
   connection: Connection,
   now: number,
   existingIds: string[],
@@ -83,7 +83,9 @@ export async function reconcileNotifications(
   const scheduled = await notifications.getScheduled();
   const delivered = await notifications.getDelivered();
   const existingIds = [...scheduled, ...delivered].map(({ id }) => id);
-  const plan = await context.database.read((connection) => getPlan(connection, clock.getTime(), existingIds));
+  const plan = await context.database.read((connection) =>
+    getNotificationPlan(connection, clock.getTime(), existingIds),
+  );
 
   // Removal comes first, so that a failure to schedule never leaves a finding's text exposed.
   for (const notification of scheduled) {

@@ -7,7 +7,7 @@ import { updateSyncState } from '../../db/queries/syncState';
 import { getMediaPaths } from '../../domain/mediaPaths';
 import type { Entity, RecordsByEntity } from '../../domain/records';
 import { mergeRecord, resolveConflict, type RecordVersion } from '../../domain/sync/resolveConflict';
-import { createBareTombstone, isBareTombstone } from '../../domain/tombstones';
+import { createBareTombstone, isBareTombstone, isRestorable } from '../../domain/tombstones';
 import type { SyncSession } from './SyncSession';
 
 type AnyRecord = RecordsByEntity[Entity];
@@ -49,7 +49,7 @@ async function addLocalColumns(
   return records.map((record) => {
     const { isLocal = false, trashedAt } = storedColumns.get(record.id) ?? {};
     if (entity === 'voiceNote') return { ...record, isLocal };
-    const isTrashed = record.deletedAt !== null && !isBareTombstone<Entity>(entity, record);
+    const isTrashed = isRestorable<Entity>(entity, record);
     return { ...record, trashedAt: isTrashed ? (trashedAt ?? now) : null };
   });
 }

@@ -1,5 +1,6 @@
 import { getRetryableChanges } from '../../db/queries/syncHeldChanges';
 import { finishFirstSync, getSyncState, updateSyncState } from '../../db/queries/syncState';
+import { splitIntoBatches } from '../../domain/splitIntoBatches';
 import { APPLY_BATCH_SIZE, applyChanges } from './applyChanges';
 import { INITIAL_CURSOR } from './cloud/CloudStore';
 import { rewindCursor } from './cloud/logCursor';
@@ -13,8 +14,8 @@ async function pullPage(session: SyncSession): Promise<boolean> {
     const waitingFileCount = page.waitingFileCount + page.readFileCount;
     await session.write((connection) => updateSyncState(connection, { waitingFileCount }));
   }
-  for (let start = 0; start < page.changes.length; start += APPLY_BATCH_SIZE) {
-    await applyChanges(session, page.changes.slice(start, start + APPLY_BATCH_SIZE));
+  for (const batch of splitIntoBatches(page.changes, APPLY_BATCH_SIZE)) {
+    await applyChanges(session, batch);
   }
   await session.write((connection) =>
     updateSyncState(connection, { cursor: page.cursor, waitingFileCount: page.waitingFileCount }),

@@ -1,4 +1,4 @@
-/** Mends what two phones' edits have broken together. Repairs are automatic writes, and sync like any other. */
+/** Repairs the inconsistencies of merged edits. Repairs are automatic writes, and sync like any other. */
 import type { Connection } from '../../db/Database';
 import { getNextSequenceNumber } from '../../db/queries/findings';
 import { getRecords, updateRecords } from '../../db/queries/records';
@@ -9,6 +9,7 @@ import {
   getDuplicateNumberIds,
 } from '../../db/queries/syncRepairs';
 import { getSyncState, updateSyncState } from '../../db/queries/syncState';
+import { splitIntoBatches } from '../../domain/splitIntoBatches';
 import { isBareTombstone } from '../../domain/tombstones';
 import { AUTOMATIC_WRITE } from '../../domain/updatedAt';
 import { clearFindingFields } from '../lists/deleteListItem';
@@ -58,8 +59,7 @@ export async function repairRecords(session: SyncSession): Promise<void> {
   await session.write(restoreParents);
   await session.write(clearDeletedListItems);
   const duplicateIds = await session.read(getDuplicateNumberIds);
-  for (let start = 0; start < duplicateIds.length; start += RENUMBER_BATCH_SIZE) {
-    const ids = duplicateIds.slice(start, start + RENUMBER_BATCH_SIZE);
+  for (const ids of splitIntoBatches(duplicateIds, RENUMBER_BATCH_SIZE)) {
     await session.write((connection) => renumberFindings(connection, ids));
   }
   await session.write((connection) => updateSyncState(connection, { repairDueAt: null }));

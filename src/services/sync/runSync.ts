@@ -1,6 +1,3 @@
-import { Mutex } from 'async-mutex';
-
-import type { Database } from '../../db/Database';
 import { getSettings } from '../../db/queries/settings';
 import { getSyncState, updateSyncState } from '../../db/queries/syncState';
 import { isFeatureAllowed } from '../../domain/plan';
@@ -10,22 +7,11 @@ import { getPlan } from '../billing/enforcePlan';
 import type { ServiceContext } from '../ServiceContext';
 import { beginFirstSync } from './beginFirstSync';
 import { exchangeChanges } from './exchangeChanges';
+import { runWithSyncLock } from './syncLock';
 import { createSyncSession, SyncCancelledError, type SyncSession } from './SyncSession';
 
 /** `inactive` means that sync is off, paused or not set up, or that the run was cancelled. */
 export type SyncOutcome = 'completed' | 'inactive' | SyncProblem;
-
-const mutexesByDatabase = new WeakMap<Database, Mutex>();
-
-/** Runs `action` after any run in progress, and keeps the next one waiting. */
-export function runWithSyncLock<Result>(
-  { database }: ServiceContext,
-  action: () => Promise<Result>,
-): Promise<Result> {
-  const mutex = mutexesByDatabase.get(database) ?? new Mutex();
-  mutexesByDatabase.set(database, mutex);
-  return mutex.runExclusive(action);
-}
 
 /** Returns null when sync must not run. */
 function getActiveDeviceId(context: ServiceContext): Promise<string | null> {

@@ -5,7 +5,8 @@ import { AppError } from '../../domain/errors';
 import { assertFeatureAllowed, getPlan } from '../billing/enforcePlan';
 import type { ServiceContext } from '../ServiceContext';
 import { changeSettings } from '../settings/changeSettings';
-import { runSync, runWithSyncLock } from './runSync';
+import { runSync } from './runSync';
+import { runWithSyncLock } from './syncLock';
 
 /** Returns false on cancel. It holds the sync lock, so that no run sees the account change. */
 async function chooseAccount(context: ServiceContext): Promise<boolean> {

@@ -4,7 +4,7 @@ import { getRecords, updateRecords } from '../../db/queries/records';
 import { getFindingIdsDeletedWithVisits } from '../../db/queries/trash';
 import { AppError } from '../../domain/errors';
 import type { RecordsByEntity } from '../../domain/records';
-import { isBareTombstone } from '../../domain/tombstones';
+import { isBareTombstone, isRestorable } from '../../domain/tombstones';
 import type { TrashItemKey } from '../../domain/trashItem';
 import { createUserWrite, type WriteOrigin } from '../../domain/updatedAt';
 import { restoreVisitResults } from '../reinspection/deleteResults';
@@ -21,7 +21,7 @@ export async function requireTrashedRecord<Name extends TrashItemKey['entity']>(
   id: string,
 ): Promise<RecordsByEntity[Name]> {
   const [record] = await getRecords(connection, entity, [id]);
-  if (!record || record.deletedAt === null || isBareTombstone(entity, record)) {
+  if (!record || !isRestorable(entity, record)) {
     throw new AppError('notInTrash', `No ${entity} with id "${id}" is in Recently deleted`, {
       userMessage: `This ${entity} is no longer in Recently deleted.`,
     });
