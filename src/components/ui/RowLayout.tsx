@@ -33,6 +33,7 @@ interface RowLayoutProps extends RowContentProps {
 /** The layout that all rows share. What does not fit beside the label wraps below it instead of shrinking. */
 export function RowLayout(props: RowLayoutProps): ReactElement {
   const { label, icon, description, value, valueTone = 'strong', isDestructive = false } = props;
+  const hasValue = value !== undefined || Boolean(props.accessory);
   const content = (
     <>
       {props.leading}
@@ -42,16 +43,20 @@ export function RowLayout(props: RowLayoutProps): ReactElement {
           <AppText color={isDestructive ? 'critical' : 'text'} style={styles.label}>
             {label}
           </AppText>
-          {props.accessory}
-          {value !== undefined && (
-            <AppText
-              variant={valueTone === 'strong' ? 'bodyMedium' : 'caption'}
-              color={valueTone === 'strong' ? 'text' : 'textSecondary'}
-              numberOfLines={2}
-              style={styles.value}
-            >
-              {value}
-            </AppText>
+          {hasValue && (
+            <View style={[styles.line, styles.value]}>
+              {props.accessory}
+              {value !== undefined && (
+                <AppText
+                  variant={valueTone === 'strong' ? 'bodyMedium' : 'caption'}
+                  color={valueTone === 'strong' ? 'text' : 'textSecondary'}
+                  numberOfLines={2}
+                  style={styles.value}
+                >
+                  {value}
+                </AppText>
+              )}
+            </View>
           )}
         </View>
         {description !== undefined && (

@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, radii, shadows, spacing } from '../../constants/theme';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { ProBadge } from './ProBadge';
+
+/** Below this window width per option, labels use the caption size. */
+const MIN_BODY_SEGMENT_WIDTH = 90;
 
 interface SegmentedControlProps<Value extends string> {
   label: string;
@@ -19,6 +22,8 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
+  const { width } = useWindowDimensions();
+  const textSize = width / options.length < MIN_BODY_SEGMENT_WIDTH ? 'caption' : 'body';
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -32,7 +37,10 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selected]}
           >
-            <AppText variant={isSelected ? 'bodyBold' : 'bodyMedium'} color={isSelected ? 'brand' : 'text'}>
+            <AppText
+              variant={isSelected ? `${textSize}Bold` : `${textSize}Medium`}
+              color={isSelected ? 'brand' : 'text'}
+            >
               {option.label}
             </AppText>
             {option.hasProBadge && <ProBadge />}

@@ -99,7 +99,7 @@ const styles = StyleSheet.create({
     paddingEnd: spacing.xs,
     paddingVertical: spacing.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   form: { gap: spacing.md, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
   rows: { paddingBottom: spacing.sm },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: spacing.sm, paddingBottom: 12 },

@@ -51,13 +51,15 @@ export function ToastCard({ toast, onDismiss }: { toast: Toast; onDismiss: () =>
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
     paddingHorizontal: spacing.md,
     borderStartWidth: 4,
     borderRadius: radii.control,
     ...shadows.raised,
   },
-  message: { flex: 1, paddingVertical: 14 },
-  action: { alignItems: 'flex-end', justifyContent: 'center', maxWidth: '40%' },
+  message: { flexGrow: 1, flexBasis: 140, paddingVertical: 14 },
+  action: { alignItems: 'flex-end', justifyContent: 'center' },
 });

@@ -25,7 +25,7 @@ const UNAVAILABLE_TEXTS: Partial<Record<TranscriberAvailability, { message: stri
       actionLabel: 'Allow',
     },
     modelMissing: {
-      message: 'This phone needs to download its speech model once. Then it transcribes offline.',
+      message: 'Download your language once to transcribe offline.',
       actionLabel: 'Download',
     },
     unsupportedLanguage: {
@@ -60,7 +60,7 @@ export function TranscriptStatus({ finding }: { finding: Finding }): ReactElemen
       await retryTranscription(context, finding.id);
       if (result === 'modelMissing') {
         showToast({
-          message: 'The phone will download its speech model. Try again in a few minutes.',
+          message: 'The phone will download your language. Try again in a few minutes.',
           tone: 'info',
         });
       }
@@ -75,7 +75,7 @@ export function TranscriptStatus({ finding }: { finding: Finding }): ReactElemen
       <View aria-live="polite" style={styles.progress}>
         <ActivityIndicator aria-hidden color={colors.link} />
         <AppText variant="captionMedium" color="link" style={styles.progressText}>
-          {isDownloading ? 'Downloading the speech model…' : 'Transcribing…'}
+          {isDownloading ? 'Downloading your language…' : 'Transcribing…'}
         </AppText>
       </View>
     );

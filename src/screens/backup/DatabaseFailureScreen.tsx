@@ -31,7 +31,7 @@ function RawFilesStep({ dependencies, archive, onDone }: RawFilesStepProps): Rea
       canGoBack={false}
       icon={FolderDown}
       heading="Your files are ready"
-      detail="This holds the database, photos and voice notes as they are. It opens on a computer, but not in Restore backup."
+      detail="This holds your findings, photos and voice notes as they are. It opens on a computer, but not in Restore backup."
       actions={
         <>
           <ArchiveActions

@@ -65,8 +65,10 @@ export function PhotoCarousel({ findingId, photos }: PhotoCarouselProps): ReactE
           {currentIndex + 1} of {photos.length}
         </AppText>
       )}
-      <View style={styles.actions}>
+      <View style={styles.addPhoto}>
         <IconButton icon={ImagePlus} label="Add photo" variant="dark" onPress={addPhoto} />
+      </View>
+      <View style={styles.markUp}>
         <Chip
           label="Mark up"
           icon={Pencil}
@@ -95,11 +97,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.badge,
     backgroundColor: colors.darkControl,
   },
-  actions: {
-    position: 'absolute',
-    end: spacing.sm,
-    bottom: spacing.sm,
-    flexDirection: 'row',
-    gap: spacing.sm,
-  },
+  addPhoto: { position: 'absolute', end: spacing.sm, top: spacing.sm },
+  markUp: { position: 'absolute', end: spacing.sm, bottom: spacing.xs },
 });

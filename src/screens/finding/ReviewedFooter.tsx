@@ -25,7 +25,7 @@ export function ReviewedFooter({ finding }: { finding: Finding }): ReactElement 
         <View style={styles.texts}>
           <AppText variant="bodyMedium">Reviewed</AppText>
           <AppText variant="caption" color="textSecondary">
-            {isReviewed ? 'Not in your Inbox' : 'In your Inbox until you switch this on'}
+            {isReviewed ? 'Not in your Inbox' : 'Still in your Inbox'}
           </AppText>
         </View>
         <Toggle isOn={isReviewed} />

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Check from 'lucide-react-native/icons/check';
 import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { I18nManager, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Swipeable, {
   SwipeDirection,
   type SwipeableMethods,
@@ -15,6 +15,8 @@ import { colors, radii, spacing } from '../../constants/theme';
 const ACTION_WIDTH = 124;
 /** The panel extends under the card's rounded corners. */
 const CARD_OVERLAP = radii.card * 2;
+const START_OVERLAP = { marginStart: -CARD_OVERLAP, paddingStart: CARD_OVERLAP };
+const END_OVERLAP = { marginEnd: -CARD_OVERLAP, paddingEnd: CARD_OVERLAP };
 
 function ActionPanel(props: { label: string; icon: LucideIcon; style: StyleProp<ViewStyle> }): ReactElement {
   return (
@@ -101,6 +103,7 @@ const styles = StyleSheet.create({
     width: ACTION_WIDTH + CARD_OVERLAP,
     borderRadius: radii.card,
   },
-  reviewed: { marginRight: -CARD_OVERLAP, paddingRight: CARD_OVERLAP, backgroundColor: colors.done },
-  open: { marginLeft: -CARD_OVERLAP, paddingLeft: CARD_OVERLAP, backgroundColor: colors.brand },
+  // `Swipeable` keeps each panel on the same physical side in a right-to-left layout.
+  reviewed: { ...(I18nManager.isRTL ? START_OVERLAP : END_OVERLAP), backgroundColor: colors.done },
+  open: { ...(I18nManager.isRTL ? END_OVERLAP : START_OVERLAP), backgroundColor: colors.brand },
 });
