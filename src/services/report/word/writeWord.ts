@@ -21,11 +21,13 @@ const BATCH_WEIGHT = 40;
 const TEXT_PROGRESS_SHARE = 0.7;
 /** A longer overview runs onto page 2, and the sections follow it there. */
 const MAX_COVER_ROWS = 12;
+/** Word breaks its own pages, so photos cannot shrink to fill one. They leave room for two more lines instead. */
+const EXTRA_TEXT_HEIGHT = 38;
 
 export function getBodyPieces(report: Report): BodyPiece[] {
   const { overview, sections } = report;
   const { width } = getContentSize(report.paperSize);
-  const bounds = getPhotoRowBounds(report.paperSize);
+  const bounds = { width, height: getPhotoRowBounds(report.paperSize).height - EXTRA_TEXT_HEIGHT };
   const columns = getOverviewColumns(overview, width);
   const pieces: BodyPiece[] = [{ weight: 10, createBlocks: () => createCover(report, width) }];
   for (let start = 0; start < overview.length; start += ROWS_PER_PIECE) {
