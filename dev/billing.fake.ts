@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { createStoreUnavailableError } from '../src/domain/billingErrors';
 import type { Billing, StoreEntitlement } from '../src/platform/Billing';
 import type { Clock } from '../src/platform/Clock';
@@ -13,7 +15,6 @@ export type BillingMode = (typeof BILLING_MODES)[number];
 export type SubscriptionState = (typeof SUBSCRIPTION_STATES)[number];
 
 const SLOW_DELAY_MS = 3000;
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 export interface FakeBilling extends Billing {
   getMode(): BillingMode;
@@ -45,8 +46,8 @@ export function createFakeBilling({ clock, network, storage }: FakeBillingOption
   function readEntitlement(): StoreEntitlement {
     const expiryTimes = {
       none: null,
-      active: clock.getTime() + 365 * DAY_MS,
-      expired: clock.getTime() - DAY_MS,
+      active: clock.getTime() + 365 * millisecondsInDay,
+      expired: clock.getTime() - millisecondsInDay,
     };
     return { isPro: getSubscription() === 'active', expiresAt: expiryTimes[getSubscription()] };
   }

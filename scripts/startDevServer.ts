@@ -1,4 +1,4 @@
-/** `npm run dev`: serves the phone's development build and the browser preview. Arguments go to `expo start`. */
+/** `npm run dev`: serves the phone's development build and the browser preview. It takes `--port`, `--localhost` and `--clear`. */
 import { spawn } from 'node:child_process';
 import { parseArgs } from 'node:util';
 

@@ -2,21 +2,13 @@ import { del, delMany, entries, set } from 'idb-keyval';
 
 import type { FileStore } from '../../src/platform/FileStore';
 import { assertRelativePath } from '../../src/platform/relativePath';
+import { encodeBase64 } from './encodeBase64';
 import { fetchBlob } from './fetchBlob';
 import { computeMd5 } from './md5';
 import { filesStore } from './previewStorage';
 
 /** An empty resource: it fails to decode, as a missing file does on a phone. */
 const MISSING_FILE_URI = 'data:,';
-const BASE64_CHUNK_SIZE = 8192;
-
-function encodeBase64(bytes: Uint8Array): string {
-  let binary = '';
-  for (let start = 0; start < bytes.length; start += BASE64_CHUNK_SIZE) {
-    binary += String.fromCharCode(...bytes.subarray(start, start + BASE64_CHUNK_SIZE));
-  }
-  return btoa(binary);
-}
 
 /** Files as blobs in IndexedDB. `getUri` is synchronous, so every blob handle is loaded at start-up. */
 export async function openBrowserFileStore(): Promise<Omit<FileStore, 'getFreeBytes'>> {

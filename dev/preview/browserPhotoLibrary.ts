@@ -1,3 +1,4 @@
+import { limitSize } from '../../src/domain/derivedImages';
 import type { CachedImage } from '../../src/platform/CachedImage';
 import {
   createUnreadableImageError,
@@ -6,14 +7,7 @@ import {
   type PhotoLibrary,
   type PickPhotosOptions,
 } from '../../src/platform/PhotoLibrary';
-
-function pickFiles(isMultiple: boolean): Promise<File[]> {
-  return new Promise((resolve) => {
-    const input = Object.assign(document.createElement('input'), { type: 'file', multiple: isMultiple });
-    input.onchange = input.oncancel = () => resolve([...(input.files ?? [])]);
-    input.click();
-  });
-}
+import { pickFiles } from './pickFiles';
 
 async function reencodeImage(
   file: File,
@@ -22,9 +16,7 @@ async function reencodeImage(
   const bitmap = await createImageBitmap(file).catch((error: unknown) => {
     throw createUnreadableImageError(error);
   });
-  const scale = Math.min(1, maxLongEdge / Math.max(bitmap.width, bitmap.height));
-  const width = Math.max(1, Math.round(bitmap.width * scale));
-  const height = Math.max(1, Math.round(bitmap.height * scale));
+  const { width, height } = limitSize(bitmap, maxLongEdge);
   const canvas = new OffscreenCanvas(width, height);
   canvas.getContext('2d')?.drawImage(bitmap, 0, 0, width, height);
   bitmap.close();

@@ -2,18 +2,13 @@ import type { DirectoryPicker } from '../../src/platform/DirectoryPicker';
 import type { DocumentPicker } from '../../src/platform/DocumentPicker';
 import type { FileStore } from '../../src/platform/FileStore';
 import type { ShareSheet } from '../../src/platform/ShareSheet';
+import { pickFiles } from './pickFiles';
 
 export const browserDocumentPicker: DocumentPicker = {
-  pickDocument: () =>
-    new Promise((resolve) => {
-      const input = document.createElement('input');
-      input.type = 'file';
-      input.oninput = input.oncancel = () => {
-        const file = input.files?.[0];
-        resolve(file ? { uri: URL.createObjectURL(file), isTemporaryCopy: false, size: file.size } : null);
-      };
-      input.click();
-    }),
+  async pickDocument() {
+    const [file] = await pickFiles(false);
+    return file ? { uri: URL.createObjectURL(file), isTemporaryCopy: false, size: file.size } : null;
+  },
 };
 
 /** Always picks the browser's downloads, where the preview's share sheet also puts a file. */

@@ -3,11 +3,12 @@ import { Asset } from 'expo-asset';
 import { FONT_ASSETS } from '../../src/constants/fonts';
 import { fontFamilies } from '../../src/constants/theme';
 import type { ReportFonts } from '../../src/platform/ReportFonts';
+import { encodeBase64 } from './encodeBase64';
 
 async function fetchFont(family: keyof typeof FONT_ASSETS): Promise<string> {
   const response = await fetch(Asset.fromModule(FONT_ASSETS[family]).uri);
   const bytes = new Uint8Array(await response.arrayBuffer());
-  return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
+  return encodeBase64(bytes);
 }
 
 export async function loadPreviewReportFonts(): Promise<ReportFonts> {

@@ -1,26 +1,20 @@
+import type { CachedImage } from '../../src/platform/CachedImage';
 import { fetchBlob } from './fetchBlob';
-
-export interface SamplePhoto {
-  uri: string;
-  /** Upright size in pixels. */
-  width: number;
-  height: number;
-}
 
 const SAMPLE_PHOTOS_URL = '/preview-api/sample-photos';
 
-const fetchedPhotos = new Map<string, Promise<SamplePhoto>>();
+const fetchedPhotos = new Map<string, Promise<CachedImage>>();
 let namesPromise: Promise<string[]> | undefined;
 let currentIndex = 0;
 
-async function fetchSamplePhoto(name: string): Promise<SamplePhoto> {
+async function fetchSamplePhoto(name: string): Promise<CachedImage> {
   const blob = await fetchBlob(`${SAMPLE_PHOTOS_URL}/${encodeURIComponent(name)}`);
   const { width, height } = await createImageBitmap(blob);
   return { uri: URL.createObjectURL(blob), width, height };
 }
 
 /** `index` wraps around. */
-export async function getSamplePhoto(index: number): Promise<SamplePhoto> {
+export async function getSamplePhoto(index: number): Promise<CachedImage> {
   namesPromise ??= fetchBlob(SAMPLE_PHOTOS_URL).then(
     async (blob) => JSON.parse(await blob.text()) as string[],
   );
@@ -32,11 +26,11 @@ export async function getSamplePhoto(index: number): Promise<SamplePhoto> {
 }
 
 /** Returns the photo that the camera points at. */
-export function getCurrentSamplePhoto(): Promise<SamplePhoto> {
+export function getCurrentSamplePhoto(): Promise<CachedImage> {
   return getSamplePhoto(currentIndex);
 }
 
 /** Returns the current photo and points the camera at the next. */
-export function takeSamplePhoto(): Promise<SamplePhoto> {
+export function takeSamplePhoto(): Promise<CachedImage> {
   return getSamplePhoto(currentIndex++);
 }

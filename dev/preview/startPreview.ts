@@ -3,7 +3,6 @@ import { createElement } from 'react';
 
 import { App } from '../../src/App';
 import { navigationRef } from '../../src/navigation/navigationRef';
-import { grantPro } from '../billing.fake';
 import { renderControlPanel } from './controlPanel';
 import { createPreviewDependencies, type PreviewDependencies } from './createPreviewDependencies';
 import { startNotificationBanners } from './notificationBanners';
@@ -50,7 +49,7 @@ export async function startPreview(): Promise<void> {
   renderControlPanel(dependencies);
   startNotificationBanners(dependencies.notifications);
   if (unseededScenario !== null) await seedScenario(dependencies, unseededScenario);
-  if (new URLSearchParams(location.search).get('plan') === 'pro') await grantPro(dependencies);
+
   window.snagwren = { ...dependencies, navigation: navigationRef };
   registerRootComponent(() => createElement(App, { dependencies }));
 }

@@ -1,7 +1,7 @@
 import { generateJpeg } from '../support/generateJpeg';
 import { recordVoiceNote } from './support/capture';
 import { expect, test } from './support/fixtures';
-import { openPreview, reloadPreview } from './support/preview';
+import { openPreview, pressButton, reloadPreview } from './support/preview';
 
 test('acceptance 2: offline, a photo, a voice note and text save, and search finds a spoken word', async ({
   page,
@@ -21,8 +21,8 @@ test('acceptance 2: offline, a photo, a voice note and text save, and search fin
 
   await recordVoiceNote(page, 8);
   await page.getByRole('textbox', { name: 'Note' }).fill('Damp patch on the ceiling');
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
-  await page.getByRole('button', { name: 'Edit', exact: true }).click();
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Edit');
 
   await expect(page.getByRole('button', { name: /^Open photo 1/ })).toBeVisible();
   await expect(page.getByText('Transcribing…')).toBeVisible();

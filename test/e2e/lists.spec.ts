@@ -1,11 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
-import { navigateTo, openPreview, reloadPreview } from './support/preview';
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
+import { navigateTo, openPreview, pressButton, reloadPreview } from './support/preview';
 
 async function openLists(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Settings' }).click();

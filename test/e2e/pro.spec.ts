@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { openPreview } from './support/preview';
+import { openPreview, pressButton } from './support/preview';
 
 test('acceptance 1: the 31st capture opens the Paywall and keeps the draft', async ({ page }) => {
   await openPreview(page);
@@ -18,7 +18,7 @@ test('acceptance 1: the 31st capture opens the Paywall and keeps the draft', asy
   await saveButton.click();
 
   await expect(page.getByRole('heading', { name: 'Keep walking with Snagwren Pro' })).toBeVisible();
-  await page.getByRole('button', { name: 'Close', exact: true }).click();
+  await pressButton(page, 'Close');
   await expect(noteField).toHaveValue('Crack 31');
 });
 

@@ -1,10 +1,8 @@
 import { readPdfImages, readPdfPages } from '../support/readPdf';
 import { readWord } from '../support/readWord';
 import { expect, test } from './support/fixtures';
-import { openPreview } from './support/preview';
+import { openPreview, pressButton } from './support/preview';
 import { generateAndDownload } from './support/reports';
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 async function captureFinding(page, note, number) {
   await pressButton(page, 'Take photo');

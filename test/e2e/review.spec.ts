@@ -1,10 +1,9 @@
 import type { Page } from '@playwright/test';
+import { millisecondsInMinute } from 'date-fns/constants';
 
 import { expect, test } from './support/fixtures';
 import { navigateTo, openPreview } from './support/preview';
 import { dragRow, getInboxRow } from './support/review';
-
-const MINUTE_MS = 60_000;
 
 /** Reads through a second connection, which sees only what the app has stored. */
 function readReviewedAt(page: Page, findingId: string): Promise<unknown> {
@@ -53,7 +52,7 @@ test('acceptance 6: a reminder 2 minutes ahead fires and opens its finding', asy
   const inputValue = await page.evaluate((minuteMs) => {
     const time = window.snagwren.clock.getTime() + 2 * minuteMs;
     return new Date(time - new Date(time).getTimezoneOffset() * minuteMs).toISOString().slice(0, 16);
-  }, MINUTE_MS);
+  }, millisecondsInMinute);
   await page.getByRole('dialog').getByLabel('Reminder').fill(inputValue);
   await page.getByRole('button', { name: 'Done' }).click();
   await expect(page.getByRole('button', { name: /^Reminder, To(day|morrow)/ })).toBeVisible();
@@ -63,7 +62,10 @@ test('acceptance 6: a reminder 2 minutes ahead fires and opens its finding', asy
   });
   await expect(notification).toBeHidden();
 
-  await page.evaluate((durationMs) => window.snagwren.clock.advanceTime(durationMs), 2 * MINUTE_MS);
+  await page.evaluate(
+    (durationMs) => window.snagwren.clock.advanceTime(durationMs),
+    2 * millisecondsInMinute,
+  );
   await notification.click();
 
   await expect(page.getByRole('heading', { name: 'Finding #3' })).toBeVisible();

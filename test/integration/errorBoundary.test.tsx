@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { getDraft } from '../../src/db/queries/drafts';
 import * as wrenMarkModule from '../../src/components/ui/WrenMark';
 import { fillDraft } from '../support/captureFinding';
 import { navigateTo, renderApp } from '../support/renderApp';
+import { pressButton } from '../support/screenActions';
 
 test('after a screen fails to render, the user gets back to the tabs with the draft whole', async () => {
   const context = await renderApp();
@@ -15,7 +16,7 @@ test('after a screen fails to render, the user gets back to the tabs with the dr
   });
 
   navigateTo('About');
-  fireEvent.press(await screen.findByRole('button', { name: 'Back to Visits' }));
+  await pressButton('Back to Visits');
 
   expect(await screen.findByRole('tab', { name: 'Visits' })).toBeVisible();
   expect(await context.database.read(getDraft)).toEqual(expectedDraft);

@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { DIRECTORIES } from '../../src/constants/directories';
 import { GENERAL_BUILDING } from '../../src/constants/templates/generalBuilding';
 import { getListItems } from '../../src/db/queries/listItems';
@@ -9,7 +11,6 @@ import { applyListTemplate } from '../../src/services/lists/applyListTemplate';
 import type { ServiceContext } from '../../src/services/ServiceContext';
 import { createVisit } from '../../src/services/visits/createVisit';
 
-const DAY_MS = 86_400_000;
 const FILLER_WORDS =
   'the a near above below behind along beside again slightly badly north south left right 2 14 50 mm see photo'.split(
     ' ',
@@ -60,7 +61,7 @@ export async function seedFindings(
   const photos: Photo[] = [];
 
   for (const [visitIndex, visitSize] of visitSizes.entries()) {
-    const startedAt = context.clock.getTime() - (visitSizes.length - 1 - visitIndex) * DAY_MS;
+    const startedAt = context.clock.getTime() - (visitSizes.length - 1 - visitIndex) * millisecondsInDay;
     const visit = { ...(await createVisit(context, { name: `Plot ${visitIndex + 1}` })), startedAt };
     const findings = Array.from({ length: visitSize }, (_, index): Finding => {
       const priority = getRandomInteger(10) === 0 ? 'critical' : 'normal';
@@ -70,7 +71,7 @@ export async function seedFindings(
         { ...identity, capturedAt: startedAt + index, draft, pinnedValues: {} },
         listItems,
       );
-      return { ...finding, dueAt: getRandomInteger(5) === 0 ? startedAt + 14 * DAY_MS : null };
+      return { ...finding, dueAt: getRandomInteger(5) === 0 ? startedAt + 14 * millisecondsInDay : null };
     });
     const visitPhotos = findings.flatMap((finding) =>
       Array.from({ length: photosPerFinding }, (_, order) => createPhoto(context, finding, order)),

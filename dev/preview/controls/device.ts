@@ -1,9 +1,10 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import type { PermissionStatus } from '../../../src/platform/Permissions';
 import { PERMISSION_NAMES } from '../../standIns/permissions';
 import type { ControlGroup } from '../controlPanel';
 import type { PreviewDependencies } from '../createPreviewDependencies';
 
-const MINUTE_MS = 60_000;
 const LOW_FREE_BYTES = 120 * 1024 ** 2;
 
 export function createControls({
@@ -23,7 +24,7 @@ export function createControls({
   }
   const createTimeAction = (minutes: number): (() => void) =>
     createBackgroundAction(() => {
-      clock.advanceTime(minutes * MINUTE_MS);
+      clock.advanceTime(minutes * millisecondsInMinute);
     });
   const createPermissionAction = (names: typeof PERMISSION_NAMES, status: PermissionStatus): (() => void) =>
     createBackgroundAction(() => {

@@ -4,12 +4,13 @@ import { endOfDay } from 'date-fns/endOfDay';
 import { DIRECTORIES } from '../../../src/constants/directories';
 import { SNAGGING } from '../../../src/constants/templates/snagging';
 import { putRecords } from '../../../src/db/queries/records';
-import { updateSettings } from '../../../src/db/queries/settings';
 import { getTemplateItemId } from '../../../src/domain/lists/planTemplate';
 import type { Finding, ListKind, Shape, Visit } from '../../../src/domain/records';
-import { seedListTemplate } from '../../../src/services/lists/applyListTemplate';
 import { storePhotoFile } from '../../../src/services/media/storeMediaFiles';
+import { completeOnboarding } from '../../../src/services/onboarding/completeOnboarding';
 import type { ServiceContext } from '../../../src/services/ServiceContext';
+import { changeSettings } from '../../../src/services/settings/changeSettings';
+import { setActiveVisit } from '../../../src/services/visits/activeVisit';
 import { getSamplePhoto } from '../samplePhotos';
 import { createToneWav } from './createToneWav';
 
@@ -120,10 +121,7 @@ async function seedFinding(context: ServiceContext, finding: Finding, seed: Find
 
 /** Leaves the phone as onboarding does when the user picks Snagging. */
 export function seedOnboarding(context: ServiceContext): Promise<void> {
-  return context.database.write(async (connection) => {
-    await seedListTemplate(connection, SNAGGING);
-    await updateSettings(connection, { isOnboarded: true });
-  });
+  return completeOnboarding(context, SNAGGING);
 }
 
 /** IDs are predictable: finding 7 of visit `plot-14` is `plot-14-7`, and its first photo `plot-14-7-photo-1`. */
@@ -146,13 +144,12 @@ export async function seedVisits(context: ServiceContext, seeds: VisitSeed[]): P
     };
     await context.database.write(async (connection) => {
       await putRecords(connection, 'visit', [visit]);
-      if (daysAgo === 0)
-        await updateSettings(connection, { activeVisitId: visit.id, activeVisitUsedAt: now });
+      if (daysAgo === 0) await setActiveVisit(connection, visit.id, now);
     });
     for (const [index, seed] of findings.entries()) {
       await seedFinding(context, createFinding(seed, visit, index + 1, now), seed);
     }
   }
   const captureCount = seeds.flatMap((seed) => seed.findings).length;
-  await context.database.write((connection) => updateSettings(connection, { captureCount }));
+  await changeSettings(context, { captureCount });
 }

@@ -43,3 +43,8 @@ export async function navigateTo<Name extends keyof RootStackParamList>(
     { name, params },
   );
 }
+
+/** A string must equal the whole name. */
+export function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).click();
+}

@@ -1,6 +1,6 @@
 import { readdirSync } from 'node:fs';
 
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { DEFAULT_TRANSCRIPT } from '../../../dev/standIns/transcriber';
@@ -15,17 +15,14 @@ import { registerCleanup } from '../../support/cleanup';
 import { createTestContext, type TestContext } from '../../support/createTestContext';
 import { createTestDependencies } from '../../support/createTestDependencies';
 import { navigateTo, renderApp } from '../../support/renderApp';
+import { pressButton, pressControl } from '../../support/screenActions';
 import { createTemporaryDirectory } from '../../support/temporaryDirectory';
 import { writeTemporaryFile } from './support/editArchive';
 import { readState } from './support/readState';
 
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
 async function openSettings(context?: TestContext): Promise<TestContext> {
   const appContext = await renderApp({ context });
-  fireEvent.press(await screen.findByRole('tab', { name: 'Settings' }));
+  await pressControl('tab', 'Settings');
   return appContext;
 }
 
@@ -70,7 +67,7 @@ test('the screen stays on during an export, and not after it', async () => {
   const context = await openSettings();
   await pressButton('Export backup, Never');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Create backup' }));
+  await pressButton('Create backup');
   expect(context.wakeLock.isHeld()).toBe(true);
 
   await screen.findByText('Now save it somewhere safe');

@@ -10,11 +10,12 @@ import { startReinspection } from '../../../src/services/reinspection/startReins
 import { deletePermanently, emptyTrash } from '../../../src/services/trash/purgeTrash';
 import { restoreFromTrash } from '../../../src/services/trash/restoreFromTrash';
 import { deleteVisit } from '../../../src/services/visits/deleteVisit';
+import { addResultPhoto } from '../../support/addResultPhoto';
 import { SILENT_TASK } from '../../support/backupFiles';
 import { captureFinding } from '../../support/captureFinding';
 import { createTestContext, type TestContext } from '../../support/createTestContext';
 import { readState } from './support/readState';
-import { addResultPhoto, captureFindingWithMedia, readTrashItems } from './support/trash';
+import { captureFindingWithMedia, readTrashItems } from './support/trash';
 
 let context: TestContext;
 let finding: Finding;
@@ -140,7 +141,7 @@ describe('deleting permanently', () => {
 test('restoring a re-inspection leaves the result and photo of a purged finding purged', async () => {
   const { id: visitId } = await startReinspection(context, finding.visitId);
   const [result] = (await readState(context)).records.reinspectionResult;
-  await addResultPhoto(context, finding.id, result?.id);
+  await addResultPhoto(context, result!);
   await deleteVisit(context, visitId);
   await deleteFinding(context, finding.id);
   await deletePermanently(context, { entity: 'finding', id: finding.id });

@@ -1,20 +1,17 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { grantPro } from '../../../dev/billing.fake';
 import { getSettings } from '../../../src/db/queries/settings';
 import { changeSettings } from '../../../src/services/settings/changeSettings';
 import { createTestContext, type TestContext } from '../../support/createTestContext';
 import { getCurrentRouteName, navigateTo, relaunchApp, renderApp } from '../../support/renderApp';
+import { pressButton, pressControl } from '../../support/screenActions';
 
 const STORE_UNAVAILABLE = 'Store unavailable, try again';
 
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
 async function openSettings(): Promise<TestContext> {
   const context = await renderApp();
-  fireEvent.press(await screen.findByRole('tab', { name: 'Settings' }));
+  await pressControl('tab', 'Settings');
   return context;
 }
 
@@ -82,7 +79,7 @@ test('the price appears once an offline phone reconnects', async () => {
 test('the App Lock switch opens the Paywall with its own heading on the free plan', async () => {
   await openSettings();
 
-  fireEvent.press(await screen.findByRole('switch', { name: 'App Lock' }));
+  await pressControl('switch', 'App Lock');
 
   expect(await screen.findByRole('heading', { name: 'Keep your clients’ sites private' })).toBeVisible();
 });

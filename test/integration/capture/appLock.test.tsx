@@ -5,7 +5,8 @@ import { getDraft } from '../../../src/db/queries/drafts';
 import { changeSettings } from '../../../src/services/settings/changeSettings';
 import { createTestContext, type TestContext } from '../../support/createTestContext';
 import { renderApp } from '../../support/renderApp';
-import { holdTalkButton, openCapture, pressButton, recordVoiceNote } from './captureActions';
+import { pressButton } from '../../support/screenActions';
+import { holdTalkButton, openCapture, recordVoiceNote } from './captureActions';
 
 let context: TestContext;
 beforeEach(async () => {

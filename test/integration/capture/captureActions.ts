@@ -10,10 +10,6 @@ export async function openCapture(): Promise<void> {
   await waitFor(() => expect(screen.getByLabelText('Note').props).toMatchObject({ editable: true }));
 }
 
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
 export function typeNote(text: string): void {
   fireEvent.changeText(screen.getByLabelText('Note'), text);
 }

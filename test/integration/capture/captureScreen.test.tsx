@@ -9,7 +9,8 @@ import { createVisit } from '../../../src/services/visits/createVisit';
 import { captureFinding, fillDraft } from '../../support/captureFinding';
 import type { TestContext } from '../../support/createTestContext';
 import { getCurrentRouteName, navigateTo, relaunchApp, renderApp } from '../../support/renderApp';
-import { openCapture, pressButton, readRecords, recordVoiceNote, typeNote } from './captureActions';
+import { pressButton, pressControl } from '../../support/screenActions';
+import { openCapture, readRecords, recordVoiceNote, typeNote } from './captureActions';
 
 let context: TestContext;
 beforeEach(async () => {
@@ -126,10 +127,10 @@ test('the chosen visit, a pin and Critical reach the finding, and the note clear
   await openCapture();
 
   await pressButton('Saving to Plot 15');
-  fireEvent.press(await screen.findByRole('radio', { name: /^Plot 14/ }));
+  await pressControl('radio', /^Plot 14/);
   await pressButton('Pin a field');
   await pressButton(/^Area/);
-  fireEvent.press(await screen.findByRole('radio', { name: /^Hallway/ }));
+  await pressControl('radio', /^Hallway/);
   await screen.findByLabelText('Pinned area, Hallway');
   fireEvent.press(screen.getByLabelText('Critical'));
   typeNote('Crack');
@@ -148,7 +149,7 @@ test('a pin can be removed', async () => {
   await openCapture();
 
   await pressButton('Pinned area, Hallway');
-  fireEvent.press(await screen.findByRole('radio', { name: 'Remove the pin' }));
+  await pressControl('radio', 'Remove the pin');
 
   await waitFor(() => expect(screen.queryByLabelText('Pinned area, Hallway')).toBeNull());
 });

@@ -4,7 +4,8 @@ import { startReinspection } from '../../../src/services/reinspection/startReins
 import { captureFinding, fillDraft } from '../../support/captureFinding';
 import type { TestContext } from '../../support/createTestContext';
 import { getCurrentRouteName, navigateTo, renderApp } from '../../support/renderApp';
-import { openCapture, pressButton, readRecords, typeNote } from './captureActions';
+import { pressButton } from '../../support/screenActions';
+import { openCapture, readRecords, typeNote } from './captureActions';
 
 let context: TestContext;
 beforeEach(async () => {

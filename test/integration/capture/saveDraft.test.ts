@@ -1,3 +1,5 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { grantPro } from '../../../dev/billing.fake';
 import { LIMITS } from '../../../src/constants/limits';
 import { getDraft } from '../../../src/db/queries/drafts';
@@ -19,7 +21,6 @@ import { createTestContext, relaunchTestContext, type TestContext } from '../../
 import { readRecord } from '../../support/readRecord';
 
 const ARROW: Shape = { type: 'arrow', points: [0.1, 0.1, 0.5, 0.5], color: '#F02B2B', strokeWidth: 0.009 };
-const HOUR_MS = 3_600_000;
 
 let context: TestContext;
 beforeEach(async () => {
@@ -98,7 +99,7 @@ describe('saveDraft', () => {
 
   test('starts a visit for today once the active one has been idle for 12 hours', async () => {
     await createVisit(context, { name: 'Plot 14' });
-    context.clock.advanceTime(24 * HOUR_MS);
+    context.clock.advanceTime(24 * millisecondsInHour);
 
     const { visitId } = await captureFinding(context, { text: 'Crack' });
 

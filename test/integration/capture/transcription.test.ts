@@ -9,6 +9,7 @@ import { editTranscript, removeVoiceNote } from '../../../src/services/voice/edi
 import { captureFinding } from '../../support/captureFinding';
 import { createTestContext, relaunchTestContext, type TestContext } from '../../support/createTestContext';
 import { readRecord } from '../../support/readRecord';
+import { runJob } from '../../support/runJob';
 
 let context: TestContext;
 let finding: Finding;
@@ -24,7 +25,7 @@ const readVoiceNotes = () => context.database.read((connection) => getVoiceNotes
 /** Returns the function that runs the job of one launch. */
 function launchJob(): () => Promise<void> {
   const job = createTranscriptionJob(context, () => undefined);
-  return () => job.run(new AbortController().signal);
+  return () => runJob(job);
 }
 
 /** Starts a launch's run, and resolves once the recognizer is at work. */

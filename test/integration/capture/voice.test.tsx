@@ -6,10 +6,10 @@ import { getDraft } from '../../../src/db/queries/drafts';
 import { captureFinding } from '../../support/captureFinding';
 import type { TestContext } from '../../support/createTestContext';
 import { navigateTo, renderApp } from '../../support/renderApp';
+import { pressButton } from '../../support/screenActions';
 import {
   holdTalkButton,
   openCapture,
-  pressButton,
   readRecords,
   recordVoiceNote,
   releaseTalkButton,

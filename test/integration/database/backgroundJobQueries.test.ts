@@ -15,6 +15,7 @@ import { createPurgeJob } from '../../../src/services/trash/purgeJob';
 import { capturePhotos } from '../../support/capturePhotos';
 import { registerCleanup } from '../../support/cleanup';
 import { createTestContext, type TestContext } from '../../support/createTestContext';
+import { runJob } from '../../support/runJob';
 
 const TABLE_SCAN_PATTERN =
   /^SCAN (findings|photos|annotations|voice_notes|reinspection_results|derived_image\w+)\b|^SEARCH \w+$/;
@@ -42,10 +43,6 @@ async function findTableScans(
     scans.push(...steps.filter((step) => TABLE_SCAN_PATTERN.test(step)).map((step) => `${step} in: ${sql}`));
   }
   return scans;
-}
-
-function runJob(job: BackgroundJob): Promise<void> {
-  return job.run(new AbortController().signal);
 }
 
 test.each<[string, (jobContext: ServiceContext) => BackgroundJob]>([

@@ -7,6 +7,7 @@ import { captureFinding } from '../../support/captureFinding';
 import { createTestContext } from '../../support/createTestContext';
 import { readRecord } from '../../support/readRecord';
 import { navigateTo, renderApp } from '../../support/renderApp';
+import { pressButton, pressControl } from '../../support/screenActions';
 
 async function openFinding() {
   const context = await createTestContext();
@@ -26,8 +27,8 @@ const typeNote = (text) => fireEvent.changeText(screen.getByLabelText('Note'), t
 test('a matched value is marked as automatic until the user picks one', async () => {
   await openFinding();
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Area, Roof, automatic' }));
-  fireEvent.press(await screen.findByRole('radio', { name: 'Garden' }));
+  await pressButton('Area, Roof, automatic');
+  await pressControl('radio', 'Garden');
 
   expect(await screen.findByRole('button', { name: 'Area, Garden' })).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import { GENERAL_BUILDING } from '../../../src/constants/templates/generalBuildi
 import { SNAGGING } from '../../../src/constants/templates/snagging';
 import { getListItems } from '../../../src/db/queries/listItems';
 import { countFindingsUsingItem } from '../../../src/db/queries/listItemUsage';
-import { getRecords, updateRecords } from '../../../src/db/queries/records';
+import { updateRecords } from '../../../src/db/queries/records';
 import { getSettings } from '../../../src/db/queries/settings';
 import type { Finding, ListItem } from '../../../src/domain/records';
 import { AUTOMATIC_WRITE } from '../../../src/domain/updatedAt';
@@ -20,6 +20,7 @@ import { rematchInbox } from '../../../src/services/lists/rematchInbox';
 import { changeSettings } from '../../../src/services/settings/changeSettings';
 import { captureFinding } from '../../support/captureFinding';
 import { createTestContext } from '../../support/createTestContext';
+import { readRecord } from '../../support/readRecord';
 
 let context: Awaited<ReturnType<typeof createTestContext>>;
 
@@ -33,10 +34,6 @@ const readItem = async (id: string): Promise<ListItem | undefined> =>
   (await readItems()).find((item) => item.id === id);
 const seedSnagging = (): Promise<void> =>
   context.database.write((connection) => seedListTemplate(connection, SNAGGING));
-
-async function readFinding(id: string): Promise<Finding | undefined> {
-  return (await context.database.read((connection) => getRecords(connection, 'finding', [id])))[0];
-}
 
 describe('templates', () => {
   test('onboarding gives items derived IDs and the oldest updatedAt', async () => {
@@ -138,7 +135,7 @@ describe('deleting', () => {
   test('its findings lose the field and enter the Inbox', async () => {
     await deleteListItem(context, roofer.id);
     const expected = { ownerId: null, needsReview: true, reviewedAt: null, manualFields: ['areaId'] };
-    expect(await readFinding(finding.id)).toMatchObject(expected);
+    expect(await readRecord(context, 'finding', finding.id)).toMatchObject(expected);
   });
 
   test('a finding in Recently deleted is not counted, but loses the field', async () => {
@@ -147,7 +144,7 @@ describe('deleting', () => {
     );
     expect(await context.database.read((connection) => countFindingsUsingItem(connection, roofer))).toBe(0);
     await deleteListItem(context, roofer.id);
-    expect(await readFinding(finding.id)).toMatchObject({ ownerId: null, deletedAt: 1 });
+    expect(await readRecord(context, 'finding', finding.id)).toMatchObject({ ownerId: null, deletedAt: 1 });
   });
 
   test('its pin is removed and other pins stay', async () => {
@@ -162,7 +159,10 @@ describe('deleting', () => {
     context.disk.setDatabaseWritesFailing(true);
     await expect(deleteListItem(context, roofer.id)).rejects.toBeDefined();
     context.disk.setDatabaseWritesFailing(false);
-    expect([await readNames(), (await readFinding(finding.id))?.ownerId]).toEqual([['Roofer'], roofer.id]);
+    expect([await readNames(), (await readRecord(context, 'finding', finding.id))?.ownerId]).toEqual([
+      ['Roofer'],
+      roofer.id,
+    ]);
   });
 });
 
@@ -175,9 +175,6 @@ test('matching the Inbox again leaves fields set by hand and reviewed findings a
   const roof = await createListItem(context, 'area', { name: 'Roof', keywords: ['gutter'] });
 
   expect(await rematchInbox(context)).toBe(1);
-  expect((await Promise.all(ids.map(readFinding))).map((finding) => finding?.areaId)).toEqual([
-    roof.id,
-    hall.id,
-    null,
-  ]);
+  const findings = await Promise.all(ids.map((id) => readRecord(context, 'finding', id)));
+  expect(findings.map((finding) => finding.areaId)).toEqual([roof.id, hall.id, null]);
 });

@@ -6,6 +6,7 @@ import { createListItems } from '../../../src/services/lists/editListItems';
 import { captureFinding } from '../../support/captureFinding';
 import { createTestContext, type TestContext } from '../../support/createTestContext';
 import { navigateTo, renderApp } from '../../support/renderApp';
+import { fillField, pressButton, pressControl } from '../../support/screenActions';
 
 let context: TestContext;
 
@@ -18,14 +19,6 @@ async function openList(kind: ListKind, items: Parameters<typeof createListItems
   await renderApp({ context });
   navigateTo('Lists', { kind });
   await screen.findByRole('button', { name: 'Add several' });
-}
-
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-function fillField(label: string, text: string): void {
-  fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
 function readItems(): Promise<readonly ListItem[]> {
@@ -133,7 +126,7 @@ describe('the picker', () => {
   });
 
   test('clears the field', async () => {
-    fireEvent.press(await screen.findByRole('radio', { name: 'No area' }));
+    await pressControl('radio', 'No area');
     expect(await screen.findByRole('button', { name: 'Area, not set' })).toBeTruthy();
   });
 });

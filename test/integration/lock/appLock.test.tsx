@@ -6,6 +6,7 @@ import { getCachedEntitlement } from '../../../src/services/billing/entitlementC
 import { changeSettings } from '../../../src/services/settings/changeSettings';
 import { createTestContext, type TestContext } from '../../support/createTestContext';
 import { getCurrentRouteName, navigateTo, renderApp } from '../../support/renderApp';
+import { pressButton } from '../../support/screenActions';
 
 const LOCK_TITLE = 'Snagwren is locked';
 const REFUSAL = 'Couldn’t confirm it’s you. Try again.';
@@ -74,7 +75,7 @@ test('a return within a minute needs no prompt', async () => {
 test('an open sheet is hidden while locked and is back after unlocking', async () => {
   const context = await renderUnlockedApp();
   navigateTo('Licenses');
-  fireEvent.press(await screen.findByRole('button', { name: '@babel/runtime' }));
+  await pressButton('@babel/runtime');
 
   leaveApp(context, 60_000);
   await expectLocked();

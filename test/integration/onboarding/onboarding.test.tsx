@@ -4,6 +4,7 @@ import { getListItems } from '../../../src/db/queries/listItems';
 import { changeSettings } from '../../../src/services/settings/changeSettings';
 import { createTestContext, type TestContext } from '../../support/createTestContext';
 import { getCurrentRouteName, relaunchApp, renderApp } from '../../support/renderApp';
+import { pressButton } from '../../support/screenActions';
 
 async function openPermissionsStep(templateName: string): Promise<TestContext> {
   const context = await createTestContext();
@@ -15,7 +16,7 @@ async function openPermissionsStep(templateName: string): Promise<TestContext> {
 }
 
 async function finishOnboarding(): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name: 'Get started' }));
+  await pressButton('Get started');
   await screen.findByRole('tab', { name: 'Visits' });
 }
 
@@ -48,7 +49,7 @@ test('a skipped permission shows no prompt', async () => {
 test('a denied permission links to the system settings and is read again on return', async () => {
   const context = await openPermissionsStep('Start blank');
   context.permissions.setPromptAnswer('camera', 'denied');
-  fireEvent.press(await screen.findByRole('button', { name: 'Allow camera' }));
+  await pressButton('Allow camera');
   await screen.findByRole('button', { name: 'Settings for camera' });
 
   act(() => context.appLifecycle.setState('background'));

@@ -13,8 +13,9 @@ import { capturePhotos, readFindingPhotos } from '../../support/capturePhotos';
 import type { TestContext } from '../../support/createTestContext';
 import { findUnsafeCaptures } from '../../support/findUnsafeCaptures';
 import { getCurrentRouteName, navigateTo, renderApp } from '../../support/renderApp';
+import { pressButton, pressControl } from '../../support/screenActions';
 import { RED_ARROW } from '../../support/sidewaysPhoto';
-import { fireGesture, layOutFrame, pressControl } from './photoScreenActions';
+import { fireGesture, layOutFrame } from './photoScreenActions';
 
 let context: TestContext;
 let photo: FindingPhoto;
@@ -41,15 +42,15 @@ function dragFinger(...points: [x: number, y: number, numberOfPointers?: number]
 }
 
 async function saveShapes(): Promise<Shape[] | undefined> {
-  await pressControl('Save');
+  await pressButton('Save');
   await waitFor(() => expect(getCurrentRouteName()).not.toBe('Annotate'));
   return (await readFindingPhotos(context, photo.findingId))[0]?.shapes;
 }
 
 test('draws a circle in the chosen colour', async () => {
   await openEditor();
-  await pressControl('Circle', 'radio');
-  await pressControl('Blue', 'radio');
+  await pressControl('radio', 'Circle');
+  await pressControl('radio', 'Blue');
   await dragFinger([100, 100], [150, 150], [300, 200]);
   expect(await saveShapes()).toMatchObject([
     { type: 'circle', color: markupColors.blue, points: [0.25, 0.25, 0.75, 0.5] },
@@ -58,7 +59,7 @@ test('draws a circle in the chosen colour', async () => {
 
 test('stores a freehand path without its redundant points', async () => {
   await openEditor();
-  await pressControl('Draw', 'radio');
+  await pressControl('radio', 'Draw');
   await dragFinger([100, 100], [150, 100], [200, 100], [200, 150], [200, 200]);
   expect(await saveShapes()).toMatchObject([{ type: 'path', points: [0.25, 0.25, 0.5, 0.25, 0.5, 0.5] }]);
 });
@@ -87,7 +88,7 @@ test('Save without an edit keeps markup that arrived while the app was away', as
     await saveMarkup(context, photo.id, [RED_ARROW]);
     context.appLifecycle.setState('active');
   });
-  await pressControl('Select', 'radio');
+  await pressControl('radio', 'Select');
   expect(await saveShapes()).toEqual([RED_ARROW]);
 });
 
@@ -104,55 +105,55 @@ test('draws in photo coordinates while zoomed in', async () => {
 test('a tap selects a saved shape, which can then be deleted, and Undo brings it back', async () => {
   await openEditor([RED_ARROW]);
   await fireGesture('markup-tap', [{ x: 200, y: 250 }]);
-  await pressControl('Delete arrow');
+  await pressButton('Delete arrow');
   await findCanvas('Photo with no markup');
-  await pressControl('Undo');
+  await pressButton('Undo');
   expect(await findCanvas('Photo with Red arrow')).toBeTruthy();
 });
 
 test('adds a label and changes its text', async () => {
   await openEditor();
-  await pressControl('Label', 'radio');
+  await pressControl('radio', 'Label');
   for (const text of ['Leak', ' تسرب 漏水 ']) {
     await fireGesture('markup-tap', [{ x: 200, y: 100 }]);
     fireEvent.changeText(await screen.findByLabelText('Label text'), text);
-    await pressControl('Done');
+    await pressButton('Done');
   }
   expect(await saveShapes()).toMatchObject([{ type: 'label', text: 'تسرب 漏水', points: [0.5, 0.25] }]);
 });
 
 test('a shape can be selected and moved with buttons alone', async () => {
   await openEditor([RED_ARROW]);
-  await pressControl('Select', 'radio');
-  await pressControl('Shapes');
-  await pressControl('Red arrow', 'radio');
-  await pressControl('Adjust arrow');
-  await pressControl('Move right');
-  await pressControl('Close');
+  await pressControl('radio', 'Select');
+  await pressButton('Shapes');
+  await pressControl('radio', 'Red arrow');
+  await pressButton('Adjust arrow');
+  await pressButton('Move right');
+  await pressButton('Close');
   expect(await saveShapes()).toMatchObject([{ points: [0.23, 0.5, 0.83, 0.7] }]);
 });
 
 test('hidden markup is neither drawn over nor lost', async () => {
   await openEditor([RED_ARROW]);
-  await pressControl('Hide markup');
+  await pressButton('Hide markup');
   await dragFinger([10, 10], [50, 50], [100, 100]);
   expect(await saveShapes()).toEqual([RED_ARROW]);
 });
 
 test('leaving with changes asks first, and discarding saves nothing', async () => {
   await openEditor();
-  await pressControl('Add arrow');
-  await pressControl('Cancel');
-  await pressControl('Discard changes');
+  await pressButton('Add arrow');
+  await pressButton('Cancel');
+  await pressButton('Discard changes');
   await waitFor(() => expect(getCurrentRouteName()).not.toBe('Annotate'));
   expect(await readFindingPhotos(context, photo.findingId)).toMatchObject([{ shapes: [] }]);
 });
 
 test('a failed save keeps the markup for another try', async () => {
   await openEditor();
-  await pressControl('Add arrow');
+  await pressButton('Add arrow');
   context.disk.setDatabaseWritesFailing(true);
-  await pressControl('Save');
+  await pressButton('Save');
   await screen.findByText('Couldn’t save. Try again.');
   context.disk.setDatabaseWritesFailing(false);
   expect(await saveShapes()).toHaveLength(1);
@@ -163,8 +164,8 @@ test('saves the markup of a draft photo to the draft', async () => {
   await fillDraft(context, { photos: 1 });
   const readDraftPhoto = async () => (await context.database.read(getDraft)).photos[0];
   navigateTo('Annotate', { source: 'draft', photoId: (await readDraftPhoto())?.id ?? '' });
-  await pressControl('Add arrow');
-  await pressControl('Save');
+  await pressButton('Add arrow');
+  await pressButton('Save');
   await waitFor(async () => expect((await readDraftPhoto())?.shapes).toMatchObject([{ type: 'arrow' }]));
 });
 

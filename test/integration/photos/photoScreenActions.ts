@@ -11,10 +11,6 @@ export async function layOutFrame(): Promise<void> {
   fireEvent(await screen.findByTestId('measured-frame'), 'layout', { nativeEvent: { layout } });
 }
 
-export async function pressControl(name: string, role = 'button'): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 /** Fires a gesture that begins at the first of `events`, moves through the others and ends at the last. */
 export async function fireGesture(testId: string, events: object[]): Promise<void> {
   // The detector takes the callbacks of the last render in a microtask.

@@ -8,7 +8,8 @@ import { capturePhotos, readFindingPhotos } from '../../support/capturePhotos';
 import type { TestContext } from '../../support/createTestContext';
 import { findUnsafeCaptures } from '../../support/findUnsafeCaptures';
 import { getCurrentRouteName, navigateTo, renderApp } from '../../support/renderApp';
-import { fireGesture, layOutFrame, pressControl } from './photoScreenActions';
+import { pressButton } from '../../support/screenActions';
+import { fireGesture, layOutFrame } from './photoScreenActions';
 
 const CORRUPT_PHOTO: PhotoContent = { bytes: new Uint8Array([1, 2, 3]) };
 
@@ -41,17 +42,17 @@ test('zooming in loads the sharpest copy', async () => {
 
 test('Share offers the photo on screen', async () => {
   await openViewer(await capturePhotos(context, {}, {}));
-  await pressControl('Next photo');
+  await pressButton('Next photo');
   await screen.findByRole('heading', { name: 'Photo 2 of 2' });
-  await pressControl('Share');
+  await pressButton('Share');
   await waitFor(() => expect(context.shareSheet.requests[0]?.fileName).toMatch(/Finding 1 photo 2\.jpg$/));
 });
 
 test('removing the only photo closes the viewer', async () => {
   const photo = await capturePhotos(context, {});
   await openViewer(photo);
-  await pressControl('Remove');
-  await pressControl('Remove photo');
+  await pressButton('Remove');
+  await pressButton('Remove photo');
   await waitFor(() => expect(getCurrentRouteName()).not.toBe('PhotoViewer'));
   expect(await readFindingPhotos(context, photo.findingId)).toEqual([]);
 });
@@ -60,7 +61,7 @@ test('a corrupt photo shows a message, and the next photo still opens', async ()
   await openViewer(await capturePhotos(context, CORRUPT_PHOTO, {}));
   await screen.findByRole('img', { name: 'This photo can’t be opened.' });
   expect(screen.getByRole('button', { name: 'Share' })).toBeDisabled();
-  await pressControl('Next photo');
+  await pressButton('Next photo');
   expect(await screen.findByTestId('photo-high')).toBeTruthy();
 });
 

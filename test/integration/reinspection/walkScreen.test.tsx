@@ -7,6 +7,7 @@ import { captureFinding } from '../../support/captureFinding';
 import { createTestContext } from '../../support/createTestContext';
 import { readRecord } from '../../support/readRecord';
 import { navigateTo, renderApp } from '../../support/renderApp';
+import { pressButton, pressControl } from '../../support/screenActions';
 
 async function openWalk({ doneStatusNames = ['Signed off'], photoCount = 0 } = {}) {
   const context = await createTestContext();
@@ -18,10 +19,6 @@ async function openWalk({ doneStatusNames = ['Signed off'], photoCount = 0 } = {
   navigateTo('Reinspection', { visitId: visit.id });
   await screen.findByText('#1 Leak');
   return { context, leak, visit };
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 test.each(['Fixed', 'Not fixed'])('one tap on %s records it and shows the next finding', async (label) => {
@@ -136,7 +133,7 @@ test('Fixed asks which done status to use when there are several', async () => {
   const { context, leak } = await openWalk({ doneStatusNames: ['Signed off', 'Waived'] });
   await pressButton('Fixed');
 
-  fireEvent.press(await screen.findByRole('radio', { name: 'Waived' }));
+  await pressControl('radio', 'Waived');
 
   await screen.findByText('1 of 2 checked');
   const { statusId } = await readRecord(context, 'finding', leak.id);

@@ -9,6 +9,7 @@ import { editTranscript } from '../../../src/services/voice/editVoiceNotes';
 import { captureFinding } from '../../support/captureFinding';
 import { readRecord } from '../../support/readRecord';
 import { REPORT_LIST_ITEMS } from '../../support/reportFixtures';
+import { runJob } from '../../support/runJob';
 import { createReviewContext } from './seedFindings';
 
 const item = fc.constantFrom(...REPORT_LIST_ITEMS);
@@ -39,7 +40,7 @@ test('a field set by hand never changes through note edits, transcripts and rema
       if (type === 'rematch') await rematchInbox(context);
       if (type === 'transcribe') {
         context.transcriber.setText(text);
-        await transcriptionJob.run(new AbortController().signal);
+        await runJob(transcriptionJob);
       }
       expect(await readRecord(context, 'finding', id)).toMatchObject(expectedValues);
     }

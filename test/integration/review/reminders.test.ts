@@ -1,3 +1,5 @@
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+
 import { deleteFinding } from '../../../src/services/findings/deleteFinding';
 import { editFindings } from '../../../src/services/findings/editFindings';
 import { editNote } from '../../../src/services/findings/editNote';
@@ -9,7 +11,8 @@ import { deleteVisit } from '../../../src/services/visits/deleteVisit';
 import type { TestContext } from '../../support/createTestContext';
 import { readRecord } from '../../support/readRecord';
 import { VISIT_ID } from '../../support/reportFixtures';
-import { createReviewContext, HOUR_MS, MINUTE_MS, seedFindings } from './seedFindings';
+import { runJob } from '../../support/runJob';
+import { createReviewContext, seedFindings } from './seedFindings';
 
 let context: TestContext;
 let now: number;
@@ -25,9 +28,12 @@ const getDelivered = () => context.notifications.getState().delivered;
 
 /** #1 has been delivered, and #2 is scheduled. */
 async function seedDeliveredAndScheduled(): Promise<void> {
-  await seedFindings(context, [{ reminderAt: now + MINUTE_MS }, { reminderAt: now + HOUR_MS }]);
+  await seedFindings(context, [
+    { reminderAt: now + millisecondsInMinute },
+    { reminderAt: now + millisecondsInHour },
+  ]);
   await reconcileNotifications(context);
-  context.clock.advanceTime(MINUTE_MS);
+  context.clock.advanceTime(millisecondsInMinute);
 }
 
 test('a reminder names its finding and visit, and stays delivered', async () => {
@@ -36,11 +42,11 @@ test('a reminder names its finding and visit, and stays delivered', async () => 
   await reconcileNotifications(context);
 
   expect(getDelivered()).toMatchObject([{ title: 'Reminder', body: '#1 Note 1 · Plot 14 handover' }]);
-  expect(getReminderTimes()).toEqual([now + HOUR_MS]);
+  expect(getReminderTimes()).toEqual([now + millisecondsInHour]);
 });
 
 test('of 500 reminders the nearest 60 are scheduled, and each is delivered in its turn', async () => {
-  const times = Array.from({ length: 500 }, (_, index) => now + (index + 1) * MINUTE_MS);
+  const times = Array.from({ length: 500 }, (_, index) => now + (index + 1) * millisecondsInMinute);
   await seedFindings(
     context,
     times.toReversed().map((reminderAt) => ({ reminderAt })),
@@ -50,7 +56,7 @@ test('of 500 reminders the nearest 60 are scheduled, and each is delivered in it
     await reconcileNotifications(context);
     expect(getReminderTimes()).toEqual(times.slice(startIndex, startIndex + 60));
     expect(getScheduled('daily')).toHaveLength(1);
-    context.clock.advanceTime(50 * MINUTE_MS);
+    context.clock.advanceTime(50 * millisecondsInMinute);
   }
 
   expect(getDelivered().filter(({ title }) => title === 'Reminder')).toHaveLength(500);
@@ -73,13 +79,13 @@ test.each([
 test('a changed time or note replaces the scheduled reminder', async () => {
   await seedDeliveredAndScheduled();
 
-  await setReminder(context, 'f1', now + 2 * HOUR_MS);
+  await setReminder(context, 'f1', now + 2 * millisecondsInHour);
   await editNote(context, 'f2', 'Gutter');
   await reconcileNotifications(context);
 
   expect(getScheduled('date')).toMatchObject([
-    { fireTime: now + HOUR_MS, body: expect.stringContaining('Gutter') },
-    { fireTime: now + 2 * HOUR_MS },
+    { fireTime: now + millisecondsInHour, body: expect.stringContaining('Gutter') },
+    { fireTime: now + 2 * millisecondsInHour },
   ]);
 });
 
@@ -93,24 +99,24 @@ test('a run with no change schedules nothing', async () => {
 });
 
 test('a due reminder that the system has not delivered yet is not cancelled', async () => {
-  await seedFindings(context, [{ reminderAt: now + MINUTE_MS }]);
+  await seedFindings(context, [{ reminderAt: now + millisecondsInMinute }]);
   await reconcileNotifications(context);
 
   await reconcileNotifications(
-    { ...context, clock: { getTime: () => now + HOUR_MS } },
+    { ...context, clock: { getTime: () => now + millisecondsInHour } },
     { reschedulesAll: true },
   );
 
-  expect(getReminderTimes()).toEqual([now + MINUTE_MS]);
+  expect(getReminderTimes()).toEqual([now + millisecondsInMinute]);
 });
 
 test('a reminder that came due during a force stop is scheduled again at launch', async () => {
-  await seedFindings(context, [{ reminderAt: now + MINUTE_MS }]);
+  await seedFindings(context, [{ reminderAt: now + millisecondsInMinute }]);
   await reconcileNotifications(context);
   const scheduling = jest.spyOn(context.notifications, 'scheduleNotification');
 
   await reconcileNotifications(
-    { ...context, clock: { getTime: () => now + HOUR_MS } },
+    { ...context, clock: { getTime: () => now + millisecondsInHour } },
     { reschedulesAll: true },
   );
 
@@ -122,7 +128,7 @@ test('a delivered reminder does not fire again at launch', async () => {
 
   await reconcileNotifications(context, { reschedulesAll: true });
 
-  expect(getReminderTimes()).toEqual([now + HOUR_MS]);
+  expect(getReminderTimes()).toEqual([now + millisecondsInHour]);
 });
 
 test('turning App Lock on removes finding text from scheduled and delivered notifications', async () => {
@@ -132,23 +138,23 @@ test('turning App Lock on removes finding text from scheduled and delivered noti
   await reconcileNotifications(context);
 
   expect(JSON.stringify(context.notifications.getState())).not.toMatch(/Note|Plot/);
-  expect(getReminderTimes()).toEqual([now + HOUR_MS]);
+  expect(getReminderTimes()).toEqual([now + millisecondsInHour]);
 });
 
 test('after a time-zone change the daily review keeps its local time, and a reminder its instant', async () => {
-  await seedFindings(context, [{ reminderAt: now + HOUR_MS }]);
+  await seedFindings(context, [{ reminderAt: now + millisecondsInHour }]);
   await changeSettings(context, { dailyReviewTime: '18:30' });
   const job = createNotificationJob(context);
   job.subscribe?.(() => undefined);
-  await job.run(new AbortController().signal);
+  await runJob(job);
 
   context.appLifecycle.setState('background');
-  context.notifications.setTimeZoneOffset(2 * HOUR_MS);
+  context.notifications.setTimeZoneOffset(2 * millisecondsInHour);
   context.appLifecycle.setState('active');
-  await job.run(new AbortController().signal);
+  await runJob(job);
 
   expect(getScheduled('daily')).toMatchObject([{ fireTime: Date.parse('2026-10-13T18:30+03:00') }]);
-  expect(getReminderTimes()).toEqual([now + HOUR_MS]);
+  expect(getReminderTimes()).toEqual([now + millisecondsInHour]);
 });
 
 test('a reminder in the past is refused before the permission is asked for', async () => {
@@ -164,12 +170,12 @@ test('a reminder in the past is refused before the permission is asked for', asy
 test('a reminder set without the permission is scheduled once that is granted', async () => {
   await seedFindings(context, [{}]);
   context.permissions.setStatus('notifications', 'denied');
-  await setReminder(context, 'f1', now + HOUR_MS);
+  await setReminder(context, 'f1', now + millisecondsInHour);
   await reconcileNotifications(context);
   expect(getReminderTimes()).toEqual([]);
 
   context.permissions.setStatus('notifications', 'granted');
   await reconcileNotifications(context);
 
-  expect(getReminderTimes()).toEqual([now + HOUR_MS]);
+  expect(getReminderTimes()).toEqual([now + millisecondsInHour]);
 });

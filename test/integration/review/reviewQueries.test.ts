@@ -1,10 +1,12 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { getDailyReviewCounts, getDailyReviewFindings } from '../../../src/db/queries/dailyReview';
 import { getInboxFindings } from '../../../src/db/queries/inbox';
 import { getDueTime, getSnoozeEndTime } from '../../../src/domain/followUp';
 import { editFindings, setFindingsReviewed } from '../../../src/services/findings/editFindings';
 import type { TestContext } from '../../support/createTestContext';
 import { insertVisit } from '../../support/reportFixtures';
-import { createReviewContext, DAY_MS, seedFindings } from './seedFindings';
+import { createReviewContext, seedFindings } from './seedFindings';
 
 let context: TestContext;
 let now: number;
@@ -35,7 +37,7 @@ test('the Inbox lists the newest visit first, and each visit’s findings by num
 });
 
 test('the daily review has open overdue findings first, then today’s unreviewed ones', async () => {
-  const earlier = { capturedAt: now - 3 * DAY_MS, needsReview: false };
+  const earlier = { capturedAt: now - 3 * millisecondsInDay, needsReview: false };
   await seedFindings(context, [
     {},
     { needsReview: false },
@@ -54,7 +56,7 @@ test('each finding of the daily review is counted once', async () => {
     {},
     {},
     { dueAt: now - 1 },
-    { capturedAt: now - DAY_MS, snoozedUntil: now - 1 },
+    { capturedAt: now - millisecondsInDay, snoozedUntil: now - 1 },
   ]);
 
   const counts = await context.database.read((connection) => getDailyReviewCounts(connection, now));
@@ -68,7 +70,7 @@ test('Reviewed hides an overdue finding for today only', async () => {
   await setFindingsReviewed(context, ['f1'], true);
 
   expect(await getDailyReviewIds()).toEqual([]);
-  expect(await getDailyReviewIds(now + DAY_MS)).toEqual(['f1']);
+  expect(await getDailyReviewIds(now + millisecondsInDay)).toEqual(['f1']);
 });
 
 test('wrong day: a capture at 00:30 summer time is in the daily review of its local day', async () => {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
 import { grantPro } from '../../../dev/billing.fake';
 import { getReminderId } from '../../../src/domain/notifications';
@@ -8,14 +9,14 @@ import type { TestContext } from '../../support/createTestContext';
 import { readRecord } from '../../support/readRecord';
 import { getCurrentRouteName, navigateTo, renderApp } from '../../support/renderApp';
 import { VISIT_ID } from '../../support/reportFixtures';
-import { createReviewContext, DAY_MS, HOUR_MS, seedFindings } from './seedFindings';
+import { createReviewContext, seedFindings } from './seedFindings';
 
 let context: TestContext;
 let now: number;
 beforeEach(async () => {
   context = await createReviewContext();
   now = context.clock.getTime();
-  await seedFindings(context, [{ ownerId: 'Joiner' }, { dueAt: now - 2 * DAY_MS }]);
+  await seedFindings(context, [{ ownerId: 'Joiner' }, { dueAt: now - 2 * millisecondsInDay }]);
 });
 
 const readFinding = (id: string) => readRecord(context, 'finding', id);
@@ -102,7 +103,7 @@ test('the daily review pages to its closing state, and Snooze keeps the due date
   await pressLabel('Reviewed');
 
   await screen.findByText('That’s all for today.');
-  expect(await readFinding('f2')).toMatchObject({ dueAt: now - 2 * DAY_MS, needsReview: true });
+  expect(await readFinding('f2')).toMatchObject({ dueAt: now - 2 * millisecondsInDay, needsReview: true });
 });
 
 describe('a reminder', () => {
@@ -111,7 +112,7 @@ describe('a reminder', () => {
     await pressLabel('Reminder, Not set');
     await pressLabel('Choose a date and time');
 
-    act(() => context.datePicker.getOpenPicker().onConfirm(now - HOUR_MS));
+    act(() => context.datePicker.getOpenPicker().onConfirm(now - millisecondsInHour));
 
     expect(await screen.findByText('That time has passed. Choose a later time.')).toBeOnTheScreen();
   });
@@ -132,12 +133,14 @@ describe('a reminder', () => {
 test('the daily notification follows its time in Settings, and opens the daily review', async () => {
   await openScreen('Tabs', { screen: 'Settings' });
   await pressLabel(/^Daily review, /);
-  act(() => context.datePicker.getOpenPicker().onConfirm(now + HOUR_MS));
+  act(() => context.datePicker.getOpenPicker().onConfirm(now + millisecondsInHour));
   await waitFor(() =>
-    expect(context.notifications.getState().scheduled).toMatchObject([{ fireTime: now + HOUR_MS }]),
+    expect(context.notifications.getState().scheduled).toMatchObject([
+      { fireTime: now + millisecondsInHour },
+    ]),
   );
 
-  context.clock.advanceTime(HOUR_MS);
+  context.clock.advanceTime(millisecondsInHour);
   act(() => context.notifications.tapNotification(context.notifications.getState().delivered[0].id));
 
   expect(getCurrentRouteName()).toBe('DailyReview');

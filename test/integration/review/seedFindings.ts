@@ -4,10 +4,6 @@ import { changeSettings } from '../../../src/services/settings/changeSettings';
 import { createTestContext, type TestContext } from '../../support/createTestContext';
 import { buildFinding, insertVisit } from '../../support/reportFixtures';
 
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
-
 /** An onboarded phone with one visit. Each list item's ID is its name. */
 export async function createReviewContext(): Promise<TestContext> {
   const context = await createTestContext();

@@ -1,9 +1,11 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { deleteFinding } from '../../../src/services/findings/deleteFinding';
 import { editFindings } from '../../../src/services/findings/editFindings';
 import { applyUndoableEdit, undoEdit } from '../../../src/services/review/undoableEdit';
 import type { TestContext } from '../../support/createTestContext';
 import { readRecord } from '../../support/readRecord';
-import { createReviewContext, DAY_MS, seedFindings } from './seedFindings';
+import { createReviewContext, seedFindings } from './seedFindings';
 
 let context: TestContext;
 beforeEach(async () => {
@@ -46,7 +48,7 @@ test('Undo keeps a later edit of another field, and a later deletion', async () 
 });
 
 test('a due date in the past is refused, and changes nothing', async () => {
-  const edit = { areaId: 'Roof', dueAt: context.clock.getTime() - DAY_MS };
+  const edit = { areaId: 'Roof', dueAt: context.clock.getTime() - millisecondsInDay };
 
   await expect(applyUndoableEdit(context, ['f1'], edit)).rejects.toMatchObject({ code: 'timeInPast' });
 

@@ -13,7 +13,7 @@ import { createTemporaryDirectory } from '../../support/temporaryDirectory';
 import {
   createPhonePair,
   createSyncingPhone,
-  readRecord,
+  findRecord,
   readRecords,
   readStatus,
   syncInOrder,
@@ -54,7 +54,7 @@ test.each([
     expect(await readStatus(phoneA)).toMatchObject({ type, outgoingCount: 1 });
     phoneA.cloud.setCondition('available');
     await syncInOrder(phoneA, phoneB);
-    expect(await readRecord(phoneB, 'finding', finding.id)).toMatchObject({ text: 'Edited' });
+    expect(await findRecord(phoneB, 'finding', finding.id)).toMatchObject({ text: 'Edited' });
   },
 );
 
@@ -87,14 +87,14 @@ test('damaged changes are counted and block no others', async () => {
     createFindingChange({ text: 'Valid' }),
   ]);
   await syncInOrder(phoneB, phoneB);
-  expect(await readRecord(phoneB, 'finding', finding.id)).toMatchObject({ text: 'Valid' });
+  expect(await findRecord(phoneB, 'finding', finding.id)).toMatchObject({ text: 'Valid' });
   expect(await readStatus(phoneB)).toMatchObject({ type: 'upToDate', damagedCount: 3 });
 });
 
 test('a change from a newer version is kept, and applied once the app knows its format', async () => {
   await writeForeignLog([createFindingChange({ text: 'From the future' }, RECORD_FORMAT_VERSION + 1)]);
   await syncInOrder(phoneB);
-  expect(await readRecord(phoneB, 'finding', finding.id)).toMatchObject({ text: 'Original' });
+  expect(await findRecord(phoneB, 'finding', finding.id)).toMatchObject({ text: 'Original' });
   expect(await readStatus(phoneB)).toMatchObject({ type: 'updateRequired' });
 
   // Lowering the held version stands for raising the app's.
@@ -104,7 +104,7 @@ test('a change from a newer version is kept, and applied once the app knows its 
   });
   await syncInOrder(phoneB);
 
-  expect(await readRecord(phoneB, 'finding', finding.id)).toMatchObject({ text: 'From the future' });
+  expect(await findRecord(phoneB, 'finding', finding.id)).toMatchObject({ text: 'From the future' });
   expect(await readStatus(phoneB)).toMatchObject({ type: 'upToDate' });
 });
 

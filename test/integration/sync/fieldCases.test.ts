@@ -16,7 +16,7 @@ import {
   createPhonePair,
   createSyncingPhone,
   readPhotoChecksums,
-  readRecord,
+  findRecord,
   readStatus,
   syncInOrder,
 } from './phones';
@@ -32,7 +32,7 @@ test('late upload: yesterday’s edit arrives after the other phone has synced t
 
   await syncInOrder(phoneA, phoneB, phoneA);
 
-  expect(await readRecord(phoneA, 'finding', id)).toMatchObject({ text: 'Edited yesterday' });
+  expect(await findRecord(phoneA, 'finding', id)).toMatchObject({ text: 'Edited yesterday' });
 });
 
 test('wrong clock: an edit from a phone that is a day behind wins on both', async () => {
@@ -45,7 +45,7 @@ test('wrong clock: an edit from a phone that is a day behind wins on both', asyn
   await syncInOrder(phoneB, phoneA, phoneB);
 
   for (const phone of [phoneA, phoneB]) {
-    expect(await readRecord(phone, 'finding', id)).toMatchObject({ text: 'Edited on B' });
+    expect(await findRecord(phone, 'finding', id)).toMatchObject({ text: 'Edited on B' });
   }
 });
 
@@ -97,7 +97,7 @@ describe('restoring a backup and then turning sync on', () => {
     await restoreFromTrash(phoneA, { entity: 'finding', id });
     await syncInOrder(phoneA, phoneB);
     for (const phone of [phoneA, phoneB]) {
-      expect(await readRecord(phone, 'finding', id)).toMatchObject({ text: 'Cracked tile', deletedAt: null });
+      expect(await findRecord(phone, 'finding', id)).toMatchObject({ text: 'Cracked tile', deletedAt: null });
       expect(await readPhotoChecksums(phone)).toEqual(expectedChecksums);
     }
   });
@@ -116,7 +116,7 @@ describe('restoring a backup and then turning sync on', () => {
     await turnSyncOn(newPhone);
     await syncInOrder(newPhone);
 
-    expect(await readRecord(newPhone, 'finding', id)).toMatchObject({ text: 'New' });
+    expect(await findRecord(newPhone, 'finding', id)).toMatchObject({ text: 'New' });
     expect(newPhone.cloud.calls.filter(({ operation }) => /write|upload/.test(operation))).toEqual([]);
   });
 
@@ -131,7 +131,7 @@ describe('restoring a backup and then turning sync on', () => {
 
     await syncInOrder(phoneA, phoneB);
 
-    expect(await readRecord(phoneB, 'finding', id)).toBeUndefined();
+    expect(await findRecord(phoneB, 'finding', id)).toBeUndefined();
     expect((await phoneB.database.read(getSettings)).deviceId).not.toBe(deviceId);
     expect(await readStatus(phoneB)).toMatchObject({ type: 'off' });
   });

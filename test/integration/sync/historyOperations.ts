@@ -28,7 +28,7 @@ import {
   type Step,
 } from './historyStep';
 import { VISIT_OPERATIONS } from './historyVisitOperations';
-import { readRecord, readRecords } from './phones';
+import { findRecord, readRecords } from './phones';
 
 const CONDITIONS: CloudCondition[] = [
   'available',
@@ -124,7 +124,7 @@ export const OPERATIONS = {
   },
   async removePhoto(step) {
     const photo = await selectRecord(step, 'photo');
-    if (!photo || (await readRecord(step.phone.context, 'finding', photo.findingId))?.deletedAt !== null)
+    if (!photo || (await findRecord(step.phone.context, 'finding', photo.findingId))?.deletedAt !== null)
       return;
     await removePhoto(step.phone.context, photo.id);
     addUserWrite(step, 'photo', photo, DELETED);

@@ -6,6 +6,7 @@ import { startReinspection } from '../../../src/services/reinspection/startReins
 import { deletePermanently } from '../../../src/services/trash/purgeTrash';
 import { restoreFromTrash } from '../../../src/services/trash/restoreFromTrash';
 import { deleteVisit } from '../../../src/services/visits/deleteVisit';
+import { addResultPhoto } from '../../support/addResultPhoto';
 import { DELETED } from './historyModel';
 import {
   addNewMedia,
@@ -16,7 +17,7 @@ import {
   selectRecord,
   type Step,
 } from './historyStep';
-import { addResultPhoto, readRecord, readRecords } from './phones';
+import { findRecord, readRecords } from './phones';
 
 async function isReinspected(step: Step, visitId: string): Promise<boolean> {
   const visits = await readRecords(step.phone.context, 'visit');
@@ -39,7 +40,7 @@ async function selectTrashedVisit(step: Step): Promise<Visit | undefined> {
 async function selectEditableResult(step: Step): Promise<ReinspectionResult | undefined> {
   const result = await selectRecord(step, 'reinspectionResult');
   if (!result || (await isReinspected(step, result.visitId))) return undefined;
-  const finding = await readRecord(step.phone.context, 'finding', result.findingId);
+  const finding = await findRecord(step.phone.context, 'finding', result.findingId);
   return finding?.deletedAt === null ? result : undefined;
 }
 
@@ -82,7 +83,7 @@ export const VISIT_OPERATIONS = {
       step.model.allowAutomaticRestore(`finding/${finding.id}`);
     }
     for (const { id, reinspectionResultId } of await readRecords(context, 'photo')) {
-      const result = await readRecord(context, 'reinspectionResult', reinspectionResultId ?? '');
+      const result = await findRecord(context, 'reinspectionResult', reinspectionResultId ?? '');
       if (result?.visitId === visit.id) step.unpredictedMediaIds.add(id);
     }
   },

@@ -16,7 +16,7 @@ import {
   createPhonePair,
   createSyncingPhone,
   readPhotoChecksums,
-  readRecord,
+  findRecord,
   readRecords,
   readStatus,
   syncInOrder,
@@ -51,7 +51,7 @@ test('the later edit wins, whichever is uploaded last', async () => {
   await editNote(phoneB, finding.id, 'Later');
   await syncInOrder(phoneB, phoneA, phoneB);
   for (const phone of [phoneA, phoneB]) {
-    expect(await readRecord(phone, 'finding', finding.id)).toMatchObject({ text: 'Later' });
+    expect(await findRecord(phone, 'finding', finding.id)).toMatchObject({ text: 'Later' });
   }
 });
 
@@ -61,7 +61,7 @@ test('an edit made during an upload stays queued', async () => {
     if (operation === 'writeText') await editNote(phoneA, finding.id, 'Second');
   };
   await syncInOrder(phoneA, phoneB);
-  expect(await readRecord(phoneB, 'finding', finding.id)).toMatchObject({ text: 'Second' });
+  expect(await findRecord(phoneB, 'finding', finding.id)).toMatchObject({ text: 'Second' });
 });
 
 test('records that arrive before their parents wait for them', async () => {
@@ -71,7 +71,7 @@ test('records that arrive before their parents wait for them', async () => {
   phoneA.cloud.setCondition('available');
   const { id } = await captureFinding(phoneA, { visitId: visit.id, photos: 1 });
   await syncInOrder(phoneA, phoneB);
-  expect(await readRecord(phoneB, 'finding', id)).toBeUndefined();
+  expect(await findRecord(phoneB, 'finding', id)).toBeUndefined();
   expect(await readStatus(phoneB)).toMatchObject({ type: 'syncing' });
 
   await phoneA.cloudFiles.showLateFiles();
@@ -88,8 +88,8 @@ test('of two findings with one number in linked visits, the later takes the next
   await editFindings(phoneB, [later.id], { needsReview: false, reviewedAt: 1 });
   await syncInOrder(phoneB, phoneA, phoneB);
   for (const phone of [phoneA, phoneB]) {
-    expect(await readRecord(phone, 'finding', earlier.id)).toMatchObject({ sequenceNumber: 2 });
-    expect(await readRecord(phone, 'finding', later.id)).toMatchObject({
+    expect(await findRecord(phone, 'finding', earlier.id)).toMatchObject({ sequenceNumber: 2 });
+    expect(await findRecord(phone, 'finding', later.id)).toMatchObject({
       sequenceNumber: 3,
       needsReview: true,
     });
@@ -111,7 +111,7 @@ test.each([
         ({ deletedAt }) => deletedAt === null,
       );
       expect(liveFindings).toMatchObject([{ id }]);
-      expect(await readRecord(phone, 'visit', finding.visitId)).toMatchObject({
+      expect(await findRecord(phone, 'visit', finding.visitId)).toMatchObject({
         deletedAt: null,
         name: expect.stringMatching(/./) as string,
       });
@@ -125,7 +125,7 @@ test('a finding that names a deleted list item loses the field and enters the In
   await deleteListItem(phoneA, owner.id);
   await editFindings(phoneB, [finding.id], { ownerId: owner.id, needsReview: false, reviewedAt: 1 });
   await syncInOrder(phoneA, phoneB, phoneA);
-  expect(await readRecord(phoneA, 'finding', finding.id)).toMatchObject({ ownerId: null, needsReview: true });
+  expect(await findRecord(phoneA, 'finding', finding.id)).toMatchObject({ ownerId: null, needsReview: true });
 });
 
 test('an edit that beats a purged deletion brings back the photos too', async () => {
@@ -133,7 +133,7 @@ test('an edit that beats a purged deletion brings back the photos too', async ()
   await deletePermanently(phoneA, { entity: 'finding', id: finding.id });
   await editNote(phoneB, finding.id, 'Still open');
   await syncInOrder(phoneA, phoneB, phoneA);
-  expect(await readRecord(phoneA, 'finding', finding.id)).toMatchObject({
+  expect(await findRecord(phoneA, 'finding', finding.id)).toMatchObject({
     text: 'Still open',
     deletedAt: null,
   });

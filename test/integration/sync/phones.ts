@@ -3,11 +3,9 @@ import { getRecords, selectRecords } from '../../../src/db/queries/records';
 import type { Entity, RecordsByEntity } from '../../../src/domain/records';
 import type { SyncStatus } from '../../../src/domain/sync/syncStatus';
 import type { Dependencies } from '../../../src/platform/Dependencies';
-import { addPhotos } from '../../../src/services/findings/addPhotos';
 import { getSyncStatus } from '../../../src/services/sync/getSyncStatus';
 import { runSync } from '../../../src/services/sync/runSync';
 import { turnSyncOn } from '../../../src/services/sync/syncSettings';
-import { writeSourceFile } from '../../support/captureFinding';
 import { createTestContext, type TestContext } from '../../support/createTestContext';
 import { createTemporaryDirectory } from '../../support/temporaryDirectory';
 
@@ -49,7 +47,7 @@ export function readRecords<Name extends Entity>(
   );
 }
 
-export async function readRecord<Name extends Entity>(
+export async function findRecord<Name extends Entity>(
   phone: TestContext,
   entity: Name,
   id: string,
@@ -65,13 +63,4 @@ export async function readPhotoChecksums(phone: TestContext): Promise<Record<str
     checksums[id] = isPresent ? await phone.fileStore.getChecksum(filePath) : null;
   }
   return checksums;
-}
-
-export async function addResultPhoto(
-  phone: TestContext,
-  result: { id: string; findingId: string },
-): Promise<void> {
-  const uri = await writeSourceFile(phone, `photo ${phone.createId()}`);
-  const target = { findingId: result.findingId, reinspectionResultId: result.id };
-  await addPhotos(phone, target, [{ uri, width: 160, height: 120 }]);
 }

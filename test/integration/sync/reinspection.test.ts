@@ -6,17 +6,11 @@ import { startReinspection } from '../../../src/services/reinspection/startReins
 import { deletePermanently } from '../../../src/services/trash/purgeTrash';
 import { restoreFromTrash } from '../../../src/services/trash/restoreFromTrash';
 import { deleteVisit } from '../../../src/services/visits/deleteVisit';
+import { addResultPhoto } from '../../support/addResultPhoto';
 import { buildListItem } from '../../support/buildListItem';
 import { captureFinding } from '../../support/captureFinding';
 import type { TestContext } from '../../support/createTestContext';
-import {
-  addResultPhoto,
-  createPhonePair,
-  readPhotoChecksums,
-  readRecord,
-  readRecords,
-  syncInOrder,
-} from './phones';
+import { createPhonePair, readPhotoChecksums, findRecord, readRecords, syncInOrder } from './phones';
 
 const FIXED_STATUS = buildListItem('status', 'Fixed', { isDone: true });
 
@@ -48,10 +42,10 @@ async function markFixed(phone: TestContext, visitId: string): Promise<void> {
 
 async function expectFixedReinspection(): Promise<void> {
   for (const phone of [phoneA, phoneB]) {
-    expect(await readRecord(phone, 'visit', reinspection.id)).toMatchObject({ deletedAt: null });
-    const result = await readRecord(phone, 'reinspectionResult', await getResultId(phone, reinspection.id));
+    expect(await findRecord(phone, 'visit', reinspection.id)).toMatchObject({ deletedAt: null });
+    const result = await findRecord(phone, 'reinspectionResult', await getResultId(phone, reinspection.id));
     expect(result).toMatchObject({ outcome: 'fixed' });
-    expect(await readRecord(phone, 'finding', finding.id)).toMatchObject({ statusId: FIXED_STATUS.id });
+    expect(await findRecord(phone, 'finding', finding.id)).toMatchObject({ statusId: FIXED_STATUS.id });
   }
 }
 
@@ -99,7 +93,7 @@ test('a photo added to a purged re-inspection is visible on both phones', async 
   await addResultPhoto(phoneB, { id: resultId, findingId: finding.id });
   await syncInOrder(phoneB, phoneA, phoneB);
   for (const phone of [phoneA, phoneB]) {
-    expect(await readRecord(phone, 'visit', reinspection.id)).toMatchObject({ deletedAt: null });
+    expect(await findRecord(phone, 'visit', reinspection.id)).toMatchObject({ deletedAt: null });
     expect(await getResultId(phone, reinspection.id)).toBe(resultId);
     expect(Object.values(await readPhotoChecksums(phone))).toEqual([expect.any(String)]);
   }

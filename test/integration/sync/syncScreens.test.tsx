@@ -5,12 +5,13 @@ import { runSync } from '../../../src/services/sync/runSync';
 import { captureFinding } from '../../support/captureFinding';
 import { createTestContext } from '../../support/createTestContext';
 import { getCurrentRouteName, navigateTo, renderApp } from '../../support/renderApp';
+import { pressButton, pressControl } from '../../support/screenActions';
 import { createTemporaryDirectory } from '../../support/temporaryDirectory';
 import { createPhonePair, createSyncingPhone, syncInOrder } from './phones';
 
 async function pressSyncSwitch(): Promise<void> {
   navigateTo('Tabs', { screen: 'Settings' });
-  fireEvent.press(await screen.findByRole('switch', { name: 'Sync' }));
+  await pressControl('switch', 'Sync');
 }
 
 test('without Pro the switch opens the Paywall', async () => {
@@ -34,7 +35,7 @@ test('Visits says when the account is signed out, and leads to the Sync screen',
   expect(await screen.findByText('Sign in to your device account to sync')).toBeOnTheScreen();
   fireEvent.press(screen.getByRole('button', { name: 'Details' }));
   context.cloud.setCondition('available');
-  fireEvent.press(await screen.findByRole('button', { name: 'Sync now' }));
+  await pressButton('Sync now');
   expect(await screen.findByText('Up to date')).toBeOnTheScreen();
 });
 
@@ -45,8 +46,8 @@ test('a changed account is synced only after the user confirms', async () => {
   context.cloud.setAccount(createTemporaryDirectory());
   await renderApp({ context });
   navigateTo('Sync');
-  fireEvent.press(await screen.findByRole('button', { name: 'Sync with this account' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Upload and sync' }));
+  await pressButton('Sync with this account');
+  await pressButton('Upload and sync');
   expect(await screen.findByText('Up to date')).toBeOnTheScreen();
 });
 

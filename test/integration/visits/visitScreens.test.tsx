@@ -4,10 +4,7 @@ import { createListItem } from '../../../src/services/lists/editListItems';
 import { captureFinding } from '../../support/captureFinding';
 import { createTestContext } from '../../support/createTestContext';
 import { getCurrentRouteName, navigateTo, renderApp } from '../../support/renderApp';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
+import { pressButton, pressControl } from '../../support/screenActions';
 
 async function openVisit() {
   const context = await createTestContext();
@@ -70,7 +67,7 @@ test('the owner chip narrows a visit’s findings', async () => {
   await openVisit();
 
   await pressButton(/^Owner filter/);
-  fireEvent.press(await screen.findByRole('radio', { name: 'Plumber' }));
+  await pressControl('radio', 'Plumber');
 
   await waitFor(() => expect(screen.queryByRole('button', { name: /^#2 Crack/ })).toBeNull());
   expect(screen.getByRole('button', { name: /^#1 Leak/ })).toBeOnTheScreen();

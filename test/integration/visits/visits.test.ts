@@ -1,3 +1,5 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { getVisitFindings } from '../../../src/db/queries/visitFindings';
 import { createListItem } from '../../../src/services/lists/editListItems';
 import { deleteFinding } from '../../../src/services/findings/deleteFinding';
@@ -9,8 +11,6 @@ import { getVisitList } from '../../../src/services/visits/getVisitList';
 import { captureFinding } from '../../support/captureFinding';
 import { createTestContext } from '../../support/createTestContext';
 import { readRecord } from '../../support/readRecord';
-
-const HOUR_MS = 3_600_000;
 
 let context;
 let visit;
@@ -38,15 +38,15 @@ describe('the active visit', () => {
   });
 
   test('ends after 12 hours with no capture', async () => {
-    context.clock.advanceTime(12 * HOUR_MS);
+    context.clock.advanceTime(12 * millisecondsInHour);
 
     expect((await readVisitList()).activeVisit).toBeNull();
   });
 
   test('is extended by a capture', async () => {
-    context.clock.advanceTime(11 * HOUR_MS);
+    context.clock.advanceTime(11 * millisecondsInHour);
     await captureFinding(context, { text: 'Crack' });
-    context.clock.advanceTime(11 * HOUR_MS);
+    context.clock.advanceTime(11 * millisecondsInHour);
 
     expect((await readVisitList()).activeVisit.id).toBe(visit.id);
   });

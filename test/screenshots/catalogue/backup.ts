@@ -3,7 +3,7 @@ import { strToU8, zipSync } from 'fflate';
 
 import { BACKUP_FORMAT, MANIFEST_FILE_NAME } from '../../../src/domain/backup/format';
 import { chooseBackup, confirmRestore, downloadBackup, type BackupUpload } from '../../e2e/support/backup';
-import { navigateTo } from '../../e2e/support/preview';
+import { navigateTo, pressButton } from '../../e2e/support/preview';
 import type { ScreenshotEntry } from '../ScreenshotEntry';
 
 type Step = string | RegExp | ((page: Page) => Promise<unknown>);
@@ -16,7 +16,7 @@ function createEntry(name: string, scenario: string, ...steps: Step[]): Screensh
     async runSteps(page) {
       for (const step of steps) {
         if (typeof step === 'function') await step(page);
-        else await page.getByRole('button', { name: step, exact: true }).click();
+        else await pressButton(page, step);
       }
     },
   };

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { ListKind } from '../../../src/domain/records';
-import { navigateTo } from '../../e2e/support/preview';
+import { navigateTo, pressButton } from '../../e2e/support/preview';
 import type { ScreenshotEntry } from '../ScreenshotEntry';
 
 /** A string presses the button of that name; a pair fills the text field of that label. */
@@ -9,7 +9,7 @@ type Step = string | [label: string, text: string];
 
 async function runSteps(page: Page, steps: readonly Step[]): Promise<void> {
   for (const step of steps) {
-    if (typeof step === 'string') await page.getByRole('button', { name: step, exact: true }).click();
+    if (typeof step === 'string') await pressButton(page, step);
     else await page.getByLabel(step[0], { exact: true }).fill(step[1]);
   }
 }

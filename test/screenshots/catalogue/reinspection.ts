@@ -1,7 +1,5 @@
-import { navigateTo } from '../../e2e/support/preview';
+import { navigateTo, pressButton } from '../../e2e/support/preview';
 import type { ScreenshotEntry } from '../ScreenshotEntry';
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 async function startWalk(page, visitId = 'roof-survey') {
   await navigateTo(page, 'VisitDetail', { visitId });

@@ -1,8 +1,7 @@
-import { navigateTo } from '../../e2e/support/preview';
+import { navigateTo, pressButton } from '../../e2e/support/preview';
 import { dragRow, getInboxRow } from '../../e2e/support/review';
 import type { ScreenshotEntry } from '../ScreenshotEntry';
 
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 const openInbox = (page) => page.getByRole('tab', { name: 'Inbox' }).click();
 const openDailyReview = (page) => navigateTo(page, 'DailyReview');
 const denyNotifications = (page) =>

@@ -1,12 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import type { BillingMode } from '../../../dev/billing.fake';
-import { navigateTo } from '../../e2e/support/preview';
+import { navigateTo, pressButton } from '../../e2e/support/preview';
 import type { ScreenshotEntry } from '../ScreenshotEntry';
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 function openSettings(page: Page): Promise<void> {
   return page.getByRole('tab', { name: 'Settings' }).click();

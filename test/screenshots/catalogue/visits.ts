@@ -1,8 +1,5 @@
-import { navigateTo } from '../../e2e/support/preview';
+import { navigateTo, pressButton } from '../../e2e/support/preview';
 import type { ScreenshotEntry } from '../ScreenshotEntry';
-
-const pressButton = (page, name) =>
-  page.getByRole('button', { name, exact: typeof name === 'string' }).click();
 
 function openVisit(page, visitId = 'plot-14') {
   return navigateTo(page, 'VisitDetail', { visitId });

@@ -15,9 +15,9 @@ import { deletePermanently, emptyTrash } from '../../../../src/services/trash/pu
 import { restoreFromTrash } from '../../../../src/services/trash/restoreFromTrash';
 import { createVisit } from '../../../../src/services/visits/createVisit';
 import { deleteVisit } from '../../../../src/services/visits/deleteVisit';
+import { addResultPhoto } from '../../../support/addResultPhoto';
 import { captureFinding } from '../../../support/captureFinding';
 import type { TestContext } from '../../../support/createTestContext';
-import { addResultPhoto } from './trash';
 
 /** A user's action. It may be refused, as editing a deleted finding is. */
 export type Operation = (context: TestContext, findings: Finding[]) => Promise<unknown>;
@@ -64,7 +64,7 @@ async function reinspectFinding(context: TestContext, { id, visitId }: Finding):
   await startReinspection(context, visitId);
   for (const result of await context.database.read((connection) => getFindingResults(connection, [id]))) {
     await recordOutcome(context, { resultId: result.id, outcome: 'notFixed' });
-    await addResultPhoto(context, id, result.id);
+    await addResultPhoto(context, result);
   }
 }
 

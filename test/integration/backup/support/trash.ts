@@ -1,7 +1,6 @@
 import { getTrashItems } from '../../../../src/db/queries/trash';
 import type { Finding, Shape } from '../../../../src/domain/records';
 import type { TrashItem } from '../../../../src/domain/trashItem';
-import { addPhotos } from '../../../../src/services/findings/addPhotos';
 import type { ServiceContext } from '../../../../src/services/ServiceContext';
 import { captureFinding } from '../../../support/captureFinding';
 
@@ -18,15 +17,4 @@ export function captureFindingWithMedia(context: ServiceContext): Promise<Findin
 
 export function readTrashItems(context: ServiceContext): Promise<TrashItem[]> {
   return context.database.read((connection) => getTrashItems(connection, 50));
-}
-
-export async function addResultPhoto(
-  context: ServiceContext,
-  findingId: string,
-  reinspectionResultId: string | undefined,
-): Promise<void> {
-  const path = 'temporary/camera.jpg';
-  await context.fileStore.writeFile(path, 'photo');
-  const image = { uri: context.fileStore.getUri(path), width: 4, height: 3 };
-  await addPhotos(context, { findingId, reinspectionResultId }, [image]);
 }
