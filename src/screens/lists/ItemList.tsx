@@ -83,7 +83,7 @@ export function ItemList({
       {sharingCount > 0 && (
         <Banner
           tone="warning"
-          message={`${formatCount(sharingCount, singular, plural)} share a keyword. When they tie, the ${singular} is left empty.`}
+          message={`${formatCount(sharingCount, singular, plural)} share a keyword. If a note fits them equally, the ${singular} is left empty.`}
         />
       )}
     </View>

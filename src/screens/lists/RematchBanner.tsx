@@ -25,7 +25,7 @@ export function RematchBanner({ onMatched }: { onMatched: () => void }): ReactEl
   if (inboxCount === 0) return null;
   return (
     <Banner
-      message={`${formatCount(inboxCount, 'finding')} in the Inbox. Fields set by hand stay.`}
+      message={`Update ${formatCount(inboxCount, 'Inbox finding')}? Your own choices stay.`}
       action={{ label: 'Match again', onPress: () => rematch.mutate() }}
     />
   );

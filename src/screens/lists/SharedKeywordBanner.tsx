@@ -32,6 +32,6 @@ export function SharedKeywordBanner(props: SharedKeywordBannerProps): ReactEleme
     .map(({ keyword, otherItemName }) => `“${keyword.trim()}” also matches ${otherItemName}.`);
   const otherCount = sharedKeywords.length - sentences.length;
   if (otherCount > 0) sentences.push(`${otherCount} more ${otherCount === 1 ? 'is' : 'are'} shared too.`);
-  sentences.push(`When two tie, the ${LIST_KIND_LABELS[kind].singular} is left empty.`);
+  sentences.push(`If a note fits both equally, the ${LIST_KIND_LABELS[kind].singular} is left empty.`);
   return <Banner tone="warning" message={sentences.join(' ')} />;
 }

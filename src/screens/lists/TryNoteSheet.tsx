@@ -27,7 +27,7 @@ function MatchRow({ label, topItems }: { label: string; topItems: readonly ListI
   const names = topItems.slice(0, MAX_NAMED_TIES).map(({ name }) => name);
   if (topItems.length > names.length) names.push('others');
   return (
-    <Row label={label} value="Left empty" valueTone="muted" description={`Tie: ${names.join(' and ')}`} />
+    <Row label={label} value="Left empty" valueTone="muted" description={`Could be ${names.join(' or ')}`} />
   );
 }
 

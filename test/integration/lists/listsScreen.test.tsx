@@ -68,7 +68,7 @@ test('Try a note explains a tie', async () => {
   await openList('area', [{ name: 'Kitchen' }, { name: 'Hall' }]);
   await pressButton('Try a note');
   fillField('Note', 'door from hall to kitchen');
-  expect(screen.getByText('Tie: Kitchen and Hall')).toBeTruthy();
+  expect(screen.getByText('Could be Kitchen or Hall')).toBeTruthy();
 });
 
 test('an item moves without a drag', async () => {

@@ -65,6 +65,7 @@ const SIGN: Step[] = [
 
 export const SCREENSHOTS: ScreenshotEntry[] = [
   { ...createEntry('builder', 'demo', openBuilder, ['checkbox', 'Completed']), isMainScreen: true },
+  createEntry('builder-long-text', 'long-text', openBuilder),
   createEntry('builder-no-visits', 'empty', openBuilder),
   createEntry('builder-options', 'demo-pro', openBuilder, ['button', 'Photo quality'], ['radio', 'High']),
   createEntry('date-range', 'demo-pro', openBuilder, ['radio', 'Date range']),

@@ -41,4 +41,12 @@ export const SCREENSHOTS: ScreenshotEntry[] = [
   ...createEntries('inbox', 'empty', 'Tabs', { screen: 'Inbox' }),
   ...createEntries('daily-review', 'empty', 'DailyReview'),
   ...createEntries('reports', 'empty', 'Tabs', { screen: 'Reports' }),
+  ...createEntries('finding', 'empty', 'FindingDetail', { findingId: 'unread' }),
+  ...createEntries('viewer', 'empty', 'PhotoViewer', { findingId: 'unread', photoId: 'unread' }),
+  ...createEntries('markup', 'empty', 'Annotate', { source: 'finding', photoId: 'unread' }),
+  ...createEntries('reinspection', 'empty', 'Reinspection', { visitId: 'unread' }),
+  ...createEntries('report-builder', 'empty', 'ReportBuilder'),
+  ...createEntries('report-details', 'empty', 'ReportProfile'),
+  ...createEntries('export', 'empty', 'ExportBackup'),
+  ...createEntries('trash', 'empty', 'RecentlyDeleted'),
 ];
