@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, radii, spacing } from '../../constants/theme';
 import { getFindingTitle, type FindingSummary } from '../../domain/findingSummary';
@@ -10,6 +10,11 @@ import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { getVisitSubtitle } from '../visits/getVisitSubtitle';
+
+/** Below this window height, divided by the font scale, the photo shrinks to keep the title in view. */
+const MIN_FULL_PHOTO_WINDOW_HEIGHT = 640;
+/** A longer title is a paragraph, and is set as one. */
+const MAX_HEADLINE_LENGTH = 100;
 
 interface FindingPageCardProps {
   finding: FindingSummary;
@@ -22,6 +27,9 @@ interface FindingPageCardProps {
 export function FindingPageCard({ finding, badges, children }: FindingPageCardProps): ReactElement {
   const navigation = useAppNavigation();
   const { firstPhoto } = finding;
+  const { height, fontScale } = useWindowDimensions();
+  const aspectRatio = height / fontScale < MIN_FULL_PHOTO_WINDOW_HEIGHT ? 2 : 4 / 3;
+  const title = getFindingTitle(finding);
   return (
     <Card style={styles.card}>
       {firstPhoto && (
@@ -31,7 +39,13 @@ export function FindingPageCard({ finding, badges, children }: FindingPageCardPr
             navigation.navigate('PhotoViewer', { findingId: finding.id, photoId: firstPhoto.id })
           }
         >
-          <PhotoImage photo={firstPhoto} variant="report" contentFit="contain" isDark style={styles.photo} />
+          <PhotoImage
+            photo={firstPhoto}
+            variant="report"
+            contentFit="contain"
+            isDark
+            style={[styles.photo, { aspectRatio }]}
+          />
         </AppPressable>
       )}
       <View style={styles.body}>
@@ -39,8 +53,8 @@ export function FindingPageCard({ finding, badges, children }: FindingPageCardPr
           {finding.priority === 'critical' && <Badge label="Critical" tone="critical" />}
           {badges}
         </View>
-        <AppText role="heading" variant="title">
-          #{finding.sequenceNumber} {getFindingTitle(finding)}
+        <AppText role="heading" variant={title.length > MAX_HEADLINE_LENGTH ? 'bodyMedium' : 'title'}>
+          #{finding.sequenceNumber} {title}
         </AppText>
         {finding.text !== null && finding.transcript !== null && (
           <AppText color="textSecondary" numberOfLines={4}>
@@ -59,7 +73,6 @@ export function FindingPageCard({ finding, badges, children }: FindingPageCardPr
 const styles = StyleSheet.create({
   card: { padding: 0 },
   photo: {
-    aspectRatio: 4 / 3,
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
     backgroundColor: colors.darkSurface,

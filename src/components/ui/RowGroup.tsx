@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing } from '../../constants/theme';
+import { colors, radii, spacing } from '../../constants/theme';
 import { Card } from './Card';
 import { SectionLabel } from './SectionLabel';
 
@@ -21,7 +21,8 @@ export function RowGroup({ title, children }: { title?: string; children: ReactN
 
 const styles = StyleSheet.create({
   group: { gap: spacing.sm },
-  card: { padding: 0 },
+  // The border outlines the card on a sheet, which has the same background.
+  card: { padding: 0, borderWidth: 1, borderColor: colors.surfaceMuted },
   clip: { overflow: 'hidden', borderRadius: radii.card },
   // Every row draws its own top border; this clips the first one.
   rows: { marginTop: -1 },

@@ -44,7 +44,7 @@ export function assertWithinLimits(sources: readonly ReportSource[], freeBytes: 
       'insufficientStorage',
       `requiredBytes ${requiredBytes} exceeds freeBytes ${freeBytes}`,
       {
-        userMessage: `This report needs about ${formatFileSize(requiredBytes)} of free space. Free some space and try again.`,
+        userMessage: `This report needs about ${formatFileSize(requiredBytes)} of free space. Free up some space and try again.`,
       },
     );
   }

@@ -11,12 +11,12 @@ export const RENEWAL_NOTICE =
   'Renews automatically each year. Cancel in your app store at least 24 hours before.';
 
 const GENERAL_TEXT: PaywallText = {
-  title: 'Do more with Snagwren Pro',
+  title: 'Do more with Snagwren\u00a0Pro',
   introduction: 'Capture without counting, and send each client or contractor just what they need.',
 };
 
 const SUBSCRIBED_TEXT: PaywallText = {
-  title: 'You have Snagwren Pro',
+  title: 'You have Snagwren\u00a0Pro',
   introduction: 'Manage or cancel it under Subscriptions in your phone’s app store.',
 };
 

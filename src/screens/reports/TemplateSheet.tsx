@@ -13,7 +13,7 @@ import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { IconButton } from '../../components/ui/IconButton';
 import { RowLayout } from '../../components/ui/RowLayout';
 import { Sheet } from '../../components/ui/Sheet';
-import { spacing } from '../../constants/theme';
+import { colors, spacing } from '../../constants/theme';
 import type { ReportTemplate } from '../../domain/records';
 import { describeTemplate } from '../../domain/report/describeReport';
 import { useReportTemplates } from '../../hooks/useReports';
@@ -134,6 +134,13 @@ export function TemplateSheet({ content, currentId, onApply, onClose }: Template
 
 const styles = StyleSheet.create({
   empty: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center', paddingEnd: spacing.sm },
-  choice: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingEnd: spacing.xs,
+    borderTopWidth: 1,
+    borderColor: colors.surfaceMuted,
+  },
+  // Overlays the choice's own top border on the row's.
+  choice: { flex: 1, marginTop: -1 },
 });

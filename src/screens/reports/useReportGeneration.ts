@@ -50,7 +50,7 @@ export function useReportGeneration(): ReportGeneration {
         if (!report || request.isPerOwner || generated.warnings.length > 0 || isLocked) {
           setResult(generated);
         } else {
-          showToast({ message: 'Report saved in Reports', tone: 'success' });
+          showToast({ message: 'Saved in Reports', tone: 'success' });
           sharing.mutate(report);
         }
       },

@@ -1,6 +1,7 @@
 import Camera from 'lucide-react-native/icons/camera';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { RecordScreenBoundary } from '../../components/findings/RecordScreenBoundary';
 import { SelectionFooter } from '../../components/selection/SelectionFooter';
@@ -10,6 +11,7 @@ import { ButtonRow } from '../../components/ui/ButtonRow';
 import { Footer } from '../../components/ui/Footer';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { spacing } from '../../constants/theme';
 import { matchesVisitFilter, type VisitFilter } from '../../db/queries/visitFindings';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFindingSelection } from '../../hooks/useFindingSelection';
@@ -47,6 +49,7 @@ function LoadedVisit({ visit }: { visit: VisitWithCounts }): ReactElement {
           label="Add finding"
           icon={Camera}
           onPress={() => navigation.navigate('Capture', { visitId })}
+          style={styles.addButton}
         />
       </ButtonRow>
     </Footer>
@@ -63,3 +66,8 @@ function LoadedVisit({ visit }: { visit: VisitWithCounts }): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps the label on one line at a width of 320 points.
+  addButton: { paddingHorizontal: spacing.xs },
+});
