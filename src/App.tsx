@@ -1,5 +1,5 @@
 import { useFonts } from 'expo-font';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -19,6 +19,11 @@ import { AppLockGate } from './screens/lock/AppLockGate';
 export function App({ dependencies }: { dependencies: Dependencies }): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const startup = useStartup(dependencies);
+
+  // Without its fonts the app runs in the system's.
+  useEffect(() => {
+    if (fontError !== null) dependencies.logError(fontError);
+  }, [fontError, dependencies]);
 
   // The native splash screen stays until the first view is mounted.
   if (startup.status === 'opening' || (!areFontsLoaded && fontError === null)) return null;

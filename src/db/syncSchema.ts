@@ -31,7 +31,6 @@ export const syncHeldChanges = sqliteTable('sync_held_changes', {
   id: text().primaryKey(),
   reason: text({ enum: ['missingParent', 'newerVersion', 'damaged'] }).notNull(),
   formatVersion: integer().notNull(),
-  entity: text(),
   deviceId: text().notNull(),
   json: text().notNull(),
 });

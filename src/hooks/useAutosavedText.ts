@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { AppError, getUserMessage } from '../domain/errors';
+import { getUserMessage } from '../domain/errors';
+import { logUnexpectedError } from '../services/logUnexpectedError';
 import type { ServiceContext } from '../services/ServiceContext';
 import { useServiceContext } from './useServiceContext';
 import { useToast } from './useToast';
@@ -49,7 +50,7 @@ export function useAutosavedText(
         setEdit((current) => (current === edit ? { ...edit, state: 'saved' } : current));
       },
       (cause: unknown) => {
-        if (!(cause instanceof AppError)) context.logError(cause);
+        logUnexpectedError(context, cause);
         reportError(getUserMessage(cause, 'Couldn’t save this text. Check that the phone has free space.'));
       },
     );

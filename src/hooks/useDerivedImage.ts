@@ -2,8 +2,8 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { getDerivedImageKey, type ImageVariant } from '../domain/derivedImages';
-import { AppError } from '../domain/errors';
 import type { AnnotatedPhoto, ImageFile } from '../domain/records';
+import { logUnexpectedError } from '../services/logUnexpectedError';
 import { ensureDerivedImage } from '../services/photos/ensureDerivedImage';
 import { subscribeToFileArrival } from '../services/photos/mediaArrivals';
 import { useServiceContext } from './useServiceContext';
@@ -15,7 +15,7 @@ export function useDerivedImage(photo: AnnotatedPhoto, variant: ImageVariant): U
     queryKey: ['derivedImage', getDerivedImageKey(photo), variant],
     queryFn: ({ signal }) =>
       ensureDerivedImage(context, photo, variant, { priority: 'visible', signal }).catch((error: unknown) => {
-        if (!signal.aborted && !(error instanceof AppError)) context.logError(error);
+        if (!signal.aborted) logUnexpectedError(context, error);
         throw error;
       }),
     // Each mount checks the file again, because the background job deletes those of replaced markup.

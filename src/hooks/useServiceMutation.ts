@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { AppError, getUserMessage } from '../domain/errors';
+import { getUserMessage } from '../domain/errors';
+import { logUnexpectedError } from '../services/logUnexpectedError';
 import type { ServiceContext } from '../services/ServiceContext';
 import { useServiceContext } from './useServiceContext';
 import { useToast } from './useToast';
@@ -28,7 +29,7 @@ export function useServiceMutation<Input = void, Result = void>(
     mutationFn: (input: Input) => service(context, input),
     onSuccess: (result, input) => onSuccess?.(result, input),
     onError: (error, input) => {
-      if (!(error instanceof AppError)) context.logError(error);
+      logUnexpectedError(context, error);
       if (!handleError?.(error, input))
         showToast({ message: getUserMessage(error, errorMessage), tone: 'error' });
     },

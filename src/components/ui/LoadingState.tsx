@@ -2,23 +2,11 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../constants/theme';
-import { AppText } from './AppText';
 
-export function LoadingState({
-  message,
-  isDark = false,
-}: {
-  message?: string;
-  isDark?: boolean;
-}): ReactElement {
+export function LoadingState({ isDark = false }: { isDark?: boolean }): ReactElement {
   return (
     <View style={styles.state}>
       <ActivityIndicator aria-label="Loading" size="large" color={isDark ? colors.onDark : colors.link} />
-      {message !== undefined && (
-        <AppText color={isDark ? 'onDarkSecondary' : 'textSecondary'} align="center">
-          {message}
-        </AppText>
-      )}
     </View>
   );
 }
@@ -28,7 +16,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.md,
     padding: spacing.lg,
   },
 });

@@ -1,9 +1,9 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import { useEffect, useReducer, useState } from 'react';
 
-import { AppError } from '../../domain/errors';
 import type { AnnotatedPhoto } from '../../domain/records';
 import { useServiceContext } from '../../hooks/useServiceContext';
+import { logUnexpectedError } from '../../services/logUnexpectedError';
 import { decodePhoto } from '../../services/photos/decodePhoto';
 import { createDrawingContext, type DrawingContext } from '../../services/photos/drawing/DrawingContext';
 import { subscribeToFileArrival } from '../../services/photos/mediaArrivals';
@@ -46,7 +46,7 @@ export function useEditorResources(photo: AnnotatedPhoto): ResourceState {
         if (isMounted) setState({ resources });
       },
       (error: unknown) => {
-        if (!(error instanceof AppError)) context.logError(error);
+        logUnexpectedError(context, error);
         if (isMounted) setState({ error });
       },
     );

@@ -1,0 +1,1 @@
+ALTER TABLE `sync_held_changes` DROP COLUMN `entity`;
