@@ -45,6 +45,7 @@ export function ScreenHeader({
           color={isDark ? 'onDark' : 'text'}
           align="center"
           numberOfLines={2}
+          maxFontSizeMultiplier={sizes.maxDisplayFontScale}
           style={styles.title}
         >
           {title}

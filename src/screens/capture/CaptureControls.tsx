@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { ImportButton } from '../../components/camera/ImportButton';
@@ -18,6 +18,9 @@ import { NoteField } from './NoteField';
 import { TalkButton } from './TalkButton';
 import { useDraftMedia } from './useDraftMedia';
 import { useSaveFinding } from './useSaveFinding';
+
+/** Below this window width, divided by the font scale, Save has room only for its label. */
+const MIN_SAVE_ICON_WINDOW_WIDTH = 280;
 
 interface CaptureControlsProps {
   camera: CameraControl;
@@ -37,6 +40,8 @@ export function CaptureControls({
   const saveFinding = useSaveFinding(selectedVisitId);
   const { recorder } = media;
   const isTyping = useKeyboardState((state) => state.isVisible) && !recorder.isRecording;
+  const { width, fontScale } = useWindowDimensions();
+  const saveIcon = width / fontScale < MIN_SAVE_ICON_WINDOW_WIDTH ? undefined : Check;
 
   function handleSave(): void {
     recorder.stopRecording();
@@ -75,7 +80,7 @@ export function CaptureControls({
             />
           )}
           <View style={styles.fill}>
-            <Button label="Save" icon={Check} variant="accent" onPress={handleSave} style={styles.save} />
+            <Button label="Save" icon={saveIcon} variant="accent" onPress={handleSave} style={styles.save} />
           </View>
         </View>
       )}
@@ -94,6 +99,6 @@ const styles = StyleSheet.create({
     maxWidth: 160,
     minHeight: 56,
     gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
   },
 });

@@ -14,6 +14,9 @@ import { colors, radii, spacing } from '../../constants/theme';
 import type { AnnotatedPhoto } from '../../domain/records';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 
+/** Viewability gives the current page in both layout directions, which the scroll offset does not. */
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 51, minimumViewTime: 0 };
+
 interface PhotoCarouselProps {
   findingId: string;
   photos: AnnotatedPhoto[];
@@ -41,8 +44,9 @@ export function PhotoCarousel({ findingId, photos }: PhotoCarouselProps): ReactE
         showsHorizontalScrollIndicator={false}
         data={photos}
         keyExtractor={(photo) => photo.id}
-        onScroll={({ nativeEvent }) =>
-          setScrolledIndex(Math.round(nativeEvent.contentOffset.x / pageSize.width))
+        viewabilityConfig={VIEWABILITY_CONFIG}
+        onViewableItemsChanged={({ viewableItems }) =>
+          setScrolledIndex((index) => viewableItems[0]?.index ?? index)
         }
         renderItem={({ item, index }) => (
           <AppPressable

@@ -1,6 +1,6 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
@@ -10,6 +10,9 @@ import type { DailyReviewCounts } from '../../db/queries/dailyReview';
 import { formatNumber } from '../../domain/formatQuantities';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDailyReviewCounts } from '../../hooks/useReview';
+
+/** Below this window width, divided by the font scale, the button moves below the text. */
+const MIN_ROW_WINDOW_WIDTH = 300;
 
 function formatCounts({ todayCount, overdueCount, snoozedCount }: DailyReviewCounts): string {
   const parts = [
@@ -27,11 +30,13 @@ function formatCounts({ todayCount, overdueCount, snoozedCount }: DailyReviewCou
 export function DailyReviewCard(): ReactElement | null {
   const navigation = useAppNavigation();
   const counts = useDailyReviewCounts().data;
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_ROW_WINDOW_WIDTH;
   if (counts === undefined) return null;
   return (
-    <View style={styles.card}>
-      <IconCircle icon={ListChecks} background="card" />
-      <View style={styles.texts}>
+    <View style={[styles.card, !isStacked && styles.row]}>
+      {!isStacked && <IconCircle icon={ListChecks} background="card" />}
+      <View style={!isStacked && styles.texts}>
         <AppText variant="bodyBold">Daily review</AppText>
         <AppText variant="caption" color="textSecondary">
           {formatCounts(counts)}
@@ -50,13 +55,12 @@ export function DailyReviewCard(): ReactElement | null {
 
 const styles = StyleSheet.create({
   card: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: 12,
     marginBottom: spacing.sm,
     padding: spacing.md,
     borderRadius: radii.card,
     backgroundColor: colors.accentTint,
   },
+  row: { flexDirection: 'row', alignItems: 'center' },
   texts: { flex: 1 },
 });
