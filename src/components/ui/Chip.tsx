@@ -56,6 +56,7 @@ export function Chip({
         styles.pill,
         { backgroundColor: colors[fill], borderColor: colors[outline] },
         variant === 'add' && styles.dashed,
+        hasDropdown && styles.dropdown,
       ]}
     >
       {dotColor !== undefined && <ColorDot color={dotColor} />}
@@ -96,6 +97,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.pill,
   },
+  dropdown: { gap: spacing.xs, paddingEnd: spacing.sm },
   dashed: { borderStyle: 'dashed' },
   label: { flexShrink: 1 },
 });

@@ -83,6 +83,12 @@ export function ReviewCard({ finding }: { finding: FindingSummary }): ReactEleme
 
 const styles = StyleSheet.create({
   // The negative margin fits a full-size touch target into the line of badges.
-  status: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%', marginVertical: -13 },
+  status: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: '100%',
+    marginVertical: -13,
+    paddingVertical: 13,
+  },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

@@ -47,6 +47,12 @@ const styles = StyleSheet.create({
     marginVertical: -10,
     pointerEvents: 'box-none',
   },
-  target: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%', minHeight: sizes.touchTarget },
+  target: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
+    paddingVertical: 10,
+  },
   passive: { pointerEvents: 'none' },
 });

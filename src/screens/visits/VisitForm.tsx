@@ -74,7 +74,7 @@ export function VisitForm<Result>({ visit, saveVisit, onSaved }: VisitFormProps<
       <ScrollBody>
         <TextField
           label="Visit name"
-          placeholder="Plot 14 handover"
+          placeholder="For example, Plot 14 handover"
           autoFocus={visit === null}
           returnKeyType="next"
           submitBehavior="submit"
