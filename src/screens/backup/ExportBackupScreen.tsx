@@ -31,7 +31,7 @@ function ExportIntroStep({ onStart }: { onStart: () => void }): ReactElement {
       detail="One file holds your visits, findings, photos, markup, voice notes and lists."
       actions={<Button label="Create backup" onPress={onStart} />}
     >
-      <QueryBoundary query={contentQuery}>
+      <QueryBoundary errorMessage="Couldn’t count what’s on this phone." query={contentQuery}>
         {({ counts, hasDraft, settings: { lastBackupAt } }) => (
           <>
             {hasDraft && (

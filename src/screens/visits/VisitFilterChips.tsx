@@ -75,5 +75,5 @@ export function VisitFilterChips({ fields, listItems, onChange }: VisitFilterChi
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
 });
