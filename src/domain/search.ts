@@ -7,15 +7,16 @@ export interface SearchTerm {
   sequenceNumber: number | null;
 }
 
-/** Keeps a pasted paragraph within SQLite's limit on expression depth. */
+/** These keep a pasted page within SQLite's limits on expression depth and pattern length. */
 const MAX_TERM_COUNT = 100;
+const MAX_QUERY_CHARACTERS = 2000;
 
 export function createSearchText({ text, transcript }: Pick<Finding, 'text' | 'transcript'>): string {
   return foldText(`${text ?? ''} ${transcript ?? ''}`);
 }
 
 export function parseSearchTerms(searchQuery: string): SearchTerm[] {
-  const words = foldText(searchQuery)
+  const words = foldText(Array.from(searchQuery).slice(0, MAX_QUERY_CHARACTERS).join(''))
     .replace(/# (?=\d)/g, '#')
     .split(' ');
   return words

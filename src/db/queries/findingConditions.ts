@@ -26,12 +26,17 @@ export function belongsToVisit(visitId: string | SQLWrapper): SQL {
   ))`;
 }
 
-/** Every term must match. `instr` has no wildcards, so `%` and `_` are literal. */
+/** A `glob` scans several times faster than `instr`. Brackets make its three special characters literal. */
+function createContainsPattern(text: string): string {
+  return `*${text.replace(/[*?[]/g, '[$&]')}*`;
+}
+
+/** Every term must match. */
 export function matchesSearch(searchQuery: string): SQL | undefined {
   return and(
     ...parseSearchTerms(searchQuery).map(({ text, sequenceNumber }) =>
       or(
-        sql`instr(${findings.searchText}, ${text}) > 0`,
+        sql`${findings.searchText} glob ${createContainsPattern(text)}`,
         sequenceNumber === null ? undefined : eq(findings.sequenceNumber, sequenceNumber),
       ),
     ),

@@ -1,6 +1,6 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
 
-import type { AnnotatedPhoto } from '../../domain/records';
+import type { AnnotatedPhoto, Shape } from '../../domain/records';
 import { isOneOf } from '../conditions';
 import type { Connection } from '../Database';
 import { annotations, photos } from '../schema';
@@ -10,6 +10,8 @@ export interface FindingPhoto extends AnnotatedPhoto {
   reinspectionResultId: string | null;
   order: number;
 }
+
+type FindingPhotoRow = [string, string, string | null, number, string, number, number, string | null];
 
 /** The condition of a left join from `photos` to `annotations`. */
 export const IS_LIVE_ANNOTATION = and(eq(annotations.id, photos.id), isNull(annotations.deletedAt));
@@ -28,17 +30,17 @@ export async function getFindingPhotos(
   connection: Connection,
   findingIds: readonly string[],
 ): Promise<FindingPhoto[]> {
-  return connection
-    .select({
-      ...ANNOTATED_PHOTO_COLUMNS,
-      findingId: photos.findingId,
-      reinspectionResultId: photos.reinspectionResultId,
-      order: photos.order,
-    })
-    .from(photos)
-    .leftJoin(annotations, IS_LIVE_ANNOTATION)
-    .where(and(isOneOf(photos.findingId, findingIds), isNull(photos.deletedAt)))
-    .orderBy(photos.order, photos.createdAt, photos.id);
+  // Every list runs this query, and Drizzle's row mapping would cost more than the SQL.
+  const rows = await connection.values<FindingPhotoRow>(sql`
+    select ${photos.id}, ${photos.findingId}, ${photos.reinspectionResultId}, ${photos.order}, ${photos.filePath},
+      ${photos.width}, ${photos.height}, ${annotations.shapes}
+    from ${photos} left join ${annotations} on ${IS_LIVE_ANNOTATION}
+    where ${isOneOf(photos.findingId, findingIds)} and ${photos.deletedAt} is null
+    order by ${photos.order}, ${photos.createdAt}, ${photos.id}`);
+  return rows.map(([id, findingId, reinspectionResultId, order, filePath, width, height, shapesJson]) => {
+    const shapes = JSON.parse(shapesJson ?? '[]') as Shape[];
+    return { id, findingId, reinspectionResultId, order, filePath, width, height, shapes };
+  });
 }
 
 /** Returns the live photo with its markup, or null. */

@@ -14,9 +14,9 @@ const NOTES = [
   'Café floor lifting',
   'Łazienka leak',
   '墙面开裂',
-  'Ninth',
-  'Tenth',
-  'Eleventh',
+  'Is the sill level?',
+  'Lintel [north]',
+  'Use 2*4 timber',
   'Twelfth',
 ];
 
@@ -33,6 +33,9 @@ test.each([
   ['CAFE', 'Café floor lifting'],
   ['lazienka', 'Łazienka leak'],
   ['开裂', '墙面开裂'],
+  ['?', 'Is the sill level?'],
+  ['[north]', 'Lintel [north]'],
+  ['*', 'Use 2*4 timber'],
   ['#12', 'Twelfth'],
   [' # 12 ', 'Twelfth'],
   ['lifting  café', 'Café floor lifting'],
@@ -82,4 +85,11 @@ test('a pasted page of text is searched without an error', async () => {
   const context = await createTestContext();
 
   expect(await searchNotes(context, 'word 12 '.repeat(2000))).toEqual([]);
+});
+
+test('a pasted page with no spaces is searched without an error', async () => {
+  const context = await createTestContext();
+  await captureFinding(context, { text: 'Crack' });
+
+  expect(await searchNotes(context, '裂'.repeat(20_000))).toEqual([]);
 });
