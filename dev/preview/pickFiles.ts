@@ -2,7 +2,7 @@
 export function pickFiles(isMultiple: boolean): Promise<File[]> {
   return new Promise((resolve) => {
     const input = Object.assign(document.createElement('input'), { type: 'file', multiple: isMultiple });
-    input.onchange = input.oncancel = () => resolve([...(input.files ?? [])]);
+    input.onchange = input.oncancel = () => resolve(Array.from(input.files ?? []));
     input.click();
   });
 }
