@@ -1,10 +1,10 @@
-import { buildListItem } from '../../test/support/buildListItem';
-import { findSharedKeywords } from '../domain/lists/findSharedKeywords';
-import { parseItemName, parseKeywords } from '../domain/lists/listItemDetails';
-import { getTemplateItemId } from '../domain/lists/planTemplate';
-import { matchListItems } from '../domain/matchListItems';
-import type { ListItem } from '../domain/records';
-import { LIST_TEMPLATES } from './listTemplates';
+import { buildListItem } from '../../support/buildListItem';
+import { findSharedKeywords } from '../../../src/domain/lists/findSharedKeywords';
+import { parseItemName, parseKeywords } from '../../../src/domain/lists/listItemDetails';
+import { getTemplateItemId } from '../../../src/domain/lists/planTemplate';
+import { matchListItems } from '../../../src/domain/matchListItems';
+import type { ListItem } from '../../../src/domain/records';
+import { LIST_TEMPLATES } from '../../../src/constants/listTemplates';
 
 function getItems(templateId: string): ListItem[] {
   const items = LIST_TEMPLATES.find((template) => template.id === templateId)?.items ?? [];

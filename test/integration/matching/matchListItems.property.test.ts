@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
-import { buildListItem } from '../../test/support/buildListItem';
-import { matchListItems } from './matchListItems';
-import { LIST_FIELDS, LIST_KINDS } from './records';
-import { matchFinding } from './review';
+import { buildListItem } from '../../support/buildListItem';
+import { matchListItems } from '../../../src/domain/matchListItems';
+import { LIST_FIELDS, LIST_KINDS } from '../../../src/domain/records';
+import { matchFinding } from '../../../src/domain/review';
 
 const PARAMETERS = { seed: 20_261_013, numRuns: 500 };
 

@@ -1,5 +1,5 @@
-import { buildListItem } from '../../test/support/buildListItem';
-import { matchListItems } from './matchListItems';
+import { buildListItem } from '../../support/buildListItem';
+import { matchListItems } from '../../../src/domain/matchListItems';
 
 /** Each argument is an area's name followed by its keywords. */
 function matchArea(text: string, ...areas: string[][]): string | null {

@@ -1,11 +1,11 @@
 import { act, renderHook } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 
-import { createTestContext } from '../../test/support/createTestContext';
-import { createStores } from '../store/Stores';
-import { useAutosavedText } from './useAutosavedText';
-import { ServiceContextProvider } from './useServiceContext';
-import { StoresProvider } from './useStores';
+import { createTestContext } from '../../support/createTestContext';
+import { createStores } from '../../../src/store/Stores';
+import { useAutosavedText } from '../../../src/hooks/useAutosavedText';
+import { ServiceContextProvider } from '../../../src/hooks/useServiceContext';
+import { StoresProvider } from '../../../src/hooks/useStores';
 
 /** `setStoredText` stands for the query, which delivers each save some time after its commit. */
 async function renderField(storedText: string) {

@@ -1,4 +1,4 @@
-import { driveState, fetchFromDrive, resetDrive } from '../../../../test/support/cloud/driveMock';
+import { driveState, fetchFromDrive, resetDrive } from '../../support/cloud/driveMock';
 
 import { GoogleSignin } from '@react-native-google-signin/google-signin';
 
@@ -7,9 +7,9 @@ import {
   createContractFileStore,
   describeCloudStoreContract,
   type ContractAccount,
-} from '../../../../test/support/cloud/describeCloudStoreContract';
-import { createDeviceCloudFiles } from './createDeviceCloudFiles';
-import { createDriveFiles } from './driveFiles';
+} from '../../support/cloud/describeCloudStoreContract';
+import { createDeviceCloudFiles } from '../../../src/platform/device/cloud/createDeviceCloudFiles';
+import { createDriveFiles } from '../../../src/platform/device/cloud/driveFiles';
 
 const APP_DATA_SCOPE = 'https://www.googleapis.com/auth/drive.appdata';
 

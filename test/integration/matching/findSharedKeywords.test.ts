@@ -1,5 +1,5 @@
-import { buildListItem } from '../../../test/support/buildListItem';
-import { findSharedKeywords } from './findSharedKeywords';
+import { buildListItem } from '../../support/buildListItem';
+import { findSharedKeywords } from '../../../src/domain/lists/findSharedKeywords';
 
 const kitchen = buildListItem('area', 'Kitchen', { keywords: ['sink', 'hob'] });
 

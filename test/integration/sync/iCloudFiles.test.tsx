@@ -1,8 +1,4 @@
-import {
-  evictFile,
-  finishRequestedDownloads,
-  iCloudState,
-} from '../../../../test/support/cloud/iCloudModuleMock';
+import { evictFile, finishRequestedDownloads, iCloudState } from '../../support/cloud/iCloudModuleMock';
 
 import {
   connectDevice,
@@ -10,10 +6,10 @@ import {
   createContractFileStore,
   describeCloudStoreContract,
   type ContractAccount,
-} from '../../../../test/support/cloud/describeCloudStoreContract';
-import { createTemporaryDirectory } from '../../../../test/support/temporaryDirectory';
-import { createDeviceCloudFiles } from './createDeviceCloudFiles';
-import { createICloudFiles } from './iCloudFiles';
+} from '../../support/cloud/describeCloudStoreContract';
+import { createTemporaryDirectory } from '../../support/temporaryDirectory';
+import { createDeviceCloudFiles } from '../../../src/platform/device/cloud/createDeviceCloudFiles';
+import { createICloudFiles } from '../../../src/platform/device/cloud/iCloudFiles';
 
 const PHOTO_PATH = 'media/photos/crack.jpg';
 
